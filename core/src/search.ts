@@ -1,0 +1,73 @@
+import {disassemble, getChoseong} from 'es-hangul';
+
+/** A text in the forms that searches compare, worked out once per text. */
+export interface SearchKey {
+  letters: string;
+  initials: string;
+  /** Where each syllable starts in `letters`. */
+  starts: Set<number>;
+}
+
+const compact = (text: string): string =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[\s/·.,]/g, '');
+
+const isSyllable = (character: string): boolean =>
+  character >= '가' && character <= '힣';
+
+export function searchKey(text: string): SearchKey {
+  const key: SearchKey = {letters: '', initials: '', starts: new Set()};
+  for (const character of compact(text)) {
+    key.starts.add(key.letters.length);
+    key.letters += disassemble(character);
+    key.initials += isSyllable(character) ? getChoseong(character) : character;
+  }
+  return key;
+}
+
+/** How well a name fits a query; lower is better. */
+export const MATCH = {whole: 0, start: 1, inside: 2} as const;
+export type Match = (typeof MATCH)[keyof typeof MATCH];
+
+function matchAt(index: number, query: string, text: string): Match | null {
+  if (index < 0) {
+    return null;
+  }
+  if (index > 0) {
+    return MATCH.inside;
+  }
+  return query.length === text.length ? MATCH.whole : MATCH.start;
+}
+
+/**
+ * Matches names as a Korean keyboard spells them on the way: initial
+ * consonants (ㅋㅍ), a half-typed syllable (캎 before 카페) and any spacing.
+ */
+export function nameMatcher(query: string): (key: SearchKey) => Match | null {
+  const typed = compact(query);
+  if (/^[ㄱ-ㅎ\d]+$/.test(typed)) {
+    // Keyboards join two typed consonants, such as ㅂ and ㅅ, into ㅄ.
+    const initials = disassemble(typed);
+    return key =>
+      matchAt(key.initials.indexOf(initials), initials, key.initials);
+  }
+  const letters = disassemble(typed);
+  return key => {
+    let index = key.letters.indexOf(letters);
+    while (index > 0 && !key.starts.has(index)) {
+      index = key.letters.indexOf(letters, index + 1);
+    }
+    return matchAt(index, letters, key.letters);
+  };
+}
+
+/** Matches prose that holds every word of the query, whatever its spacing. */
+export function proseMatcher(query: string): (prose: string) => boolean {
+  const words = query.split(/\s+/).map(compact).filter(Boolean);
+  return prose => {
+    const text = words.length > 0 ? compact(prose) : '';
+    return words.every(word => text.includes(word));
+  };
+}
