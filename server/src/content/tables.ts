@@ -1,0 +1,3 @@
+export interface ContentTables {
+  image: {id: string; contentType: string; bytes: Buffer};
+}
