@@ -1,0 +1,63 @@
+import {resolve} from 'node:path';
+import {Command} from 'commander';
+import {openContext} from '../context';
+import {parseMonth} from '../import/dataMonth';
+import {importFiles, type ImportOptions} from '../import/importFiles';
+import {findStoreFiles, type StoreFile} from '../import/storeFile';
+import {describeOutcome, describeTotal, showCount} from '../import/summary';
+import {readSettings} from '../settings';
+
+/** Redraws one line on a terminal; in a log, writes one for each quarter. */
+function progressPrinter(): (file: StoreFile, percent: number) => void {
+  const {stdout} = process;
+  const step = stdout.isTTY ? 1 : 25;
+  const shown = new Map<StoreFile, number>();
+  return (file, percent) => {
+    if (percent === 100 || percent >= (shown.get(file) ?? 0) + step) {
+      shown.set(file, percent);
+      const end = stdout.isTTY && percent < 100 ? '\r' : '\n';
+      stdout.write(`Reading ${file.name} ${percent}%${end}`);
+    }
+  };
+}
+
+/** `npm run import` starts in the project's root, not where it was typed. */
+function typedIn({npm_lifecycle_event, INIT_CWD}: NodeJS.ProcessEnv): string {
+  return (npm_lifecycle_event === 'import' && INIT_CWD) || '.';
+}
+
+export const importCommand = new Command('import')
+  .description("load the publisher's quarterly store files")
+  .argument('<file...>', 'CSV files, or folders of them')
+  .option(
+    '--month <YYYYMM>',
+    'the data month, if not that of the name',
+    parseMonth,
+  )
+  .option('--force', 'load a file even if it looks partial')
+  .action(async (args: string[], options: ImportOptions) => {
+    const files = findStoreFiles(
+      args.map(path => resolve(typedIn(process.env), path)),
+    );
+    const context = await openContext(readSettings(process.env));
+    const outcomes = await importFiles(context, files, {
+      ...options,
+      onProgress: progressPrinter(),
+    });
+    await context.db.destroy();
+
+    const [firstRefused] = outcomes.filter(outcome => 'refusal' in outcome);
+    for (const outcome of outcomes) {
+      if (outcomes.length > 1 || !firstRefused) {
+        console.log(describeOutcome(outcome));
+      }
+    }
+    console.log(describeTotal(outcomes));
+    if (firstRefused) {
+      const {length} = outcomes.filter(outcome => 'refusal' in outcome);
+      const others = ` (${showCount(length, 'file')} refused in all)`;
+      throw new Error(
+        describeOutcome(firstRefused) + (length > 1 ? others : ''),
+      );
+    }
+  });

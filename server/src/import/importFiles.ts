@@ -1,0 +1,117 @@
+import type {Context} from '../context';
+import {heldSnapshots, storeCounts} from '../market/snapshotStore';
+import {lockMarket} from '../market/topics';
+import {countFile, type FileCount} from './countFile';
+import {checkNotFuture, monthInName, showMonth} from './dataMonth';
+import {checkNoShrinking, checkSectors, showDong} from './guards';
+import {checkedSize, type StoreFile} from './storeFile';
+import type {Imported, Outcome} from './summary';
+
+export interface ImportOptions {
+  /** YYYYMM; without it, each file's name must tell. */
+  month?: string;
+  force?: boolean;
+  onProgress?: (file: StoreFile, percent: number) => void;
+}
+
+interface CountedFile extends FileCount {
+  file: StoreFile;
+  month: string;
+}
+
+async function count(
+  {now}: Context,
+  file: StoreFile,
+  options: ImportOptions,
+): Promise<CountedFile> {
+  const size = checkedSize(file);
+  const month = options.month ?? monthInName(file.name);
+  checkNotFuture(month, now());
+  const counted = await countFile(file, bytesRead =>
+    options.onProgress?.(file, Math.floor((100 * bytesRead) / size)),
+  );
+  return {...counted, file, month};
+}
+
+/** Each half of a split dong would pass for the whole, so both are refused. */
+function checkNotSplit(counted: CountedFile, all: CountedFile[]): void {
+  const codes = new Set(counted.dongs.map(dong => dong.regions[2].code));
+  for (const other of all) {
+    const shared = other.dongs.find(dong => codes.has(dong.regions[2].code));
+    if (shared && other !== counted && other.month === counted.month) {
+      throw new Error(
+        `shares ${showDong(shared)} with ${other.file.name}: a dong may not be split over two files`,
+      );
+    }
+  }
+}
+
+function store(
+  {db, now}: Context,
+  counted: CountedFile,
+  force: boolean,
+): Promise<Imported> {
+  const {dongs, month, repeated, unplaced} = counted;
+  return db.transaction().execute(async transaction => {
+    await lockMarket(transaction);
+    if (!force) {
+      checkSectors(counted);
+      const codes = dongs.map(dong => dong.regions[2].code);
+      checkNoShrinking(dongs, month, await heldSnapshots(transaction, codes));
+    }
+    const stored = await storeCounts(transaction, dongs, {
+      dataMonth: month,
+      fetchedAt: now(),
+      source: 'file',
+    });
+    if (stored.length === 0) {
+      throw new Error(
+        `is from ${showMonth(month)}, older than the data month already held for its dongs`,
+      );
+    }
+    return {
+      month,
+      stores: stored.reduce((total, dong) => total + dong.totalStores, 0),
+      dongs: stored.length,
+      newerDongs: dongs.length - stored.length,
+      repeated,
+      unplaced,
+    };
+  });
+}
+
+const refused = ({name}: StoreFile, error: unknown): Outcome => ({
+  name,
+  refusal: (error as Error).message,
+});
+
+/**
+ * Counts every file, and only then stores each in a transaction of its own, so
+ * that the database is locked briefly and a refused file changes nothing.
+ */
+export async function importFiles(
+  context: Context,
+  files: StoreFile[],
+  options: ImportOptions = {},
+): Promise<Outcome[]> {
+  const outcomes: Outcome[] = [];
+  const all: CountedFile[] = [];
+  for (const file of files) {
+    try {
+      all.push(await count(context, file, options));
+    } catch (error) {
+      outcomes.push(refused(file, error));
+    }
+  }
+  all.sort((a, b) => Number(a.month) - Number(b.month));
+  for (const counted of all) {
+    try {
+      checkNotSplit(counted, all);
+      const imported = await store(context, counted, options.force ?? false);
+      outcomes.push({name: counted.file.name, imported});
+    } catch (error) {
+      outcomes.push(refused(counted.file, error));
+    }
+  }
+  return outcomes;
+}
