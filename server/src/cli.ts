@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {causeOf} from './causeOf';
 import {importCommand} from './commands/import';
 import {serveCommand} from './commands/serve';
 
@@ -9,6 +10,6 @@ try {
     .addCommand(importCommand)
     .parseAsync();
 } catch (error) {
-  console.error(`sba: ${error instanceof Error ? error.message : error}`);
+  console.error(`sba: ${causeOf(error)}`);
   process.exit(1);
 }

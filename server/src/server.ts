@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -7,30 +6,34 @@ import Fastify, {
 import type {Context} from './context';
 import {AnswerCache} from './http/answerCache';
 import {answerError} from './http/errors';
+import {limitRequests} from './http/rateLimit';
+import {addSecurityHeaders} from './http/securityHeaders';
 import {adRoutes} from './routes/ads';
 import {contentRoutes} from './routes/content';
 import {marketRoutes} from './routes/market';
 import {pageRoutes} from './routes/pages';
 
 const MAX_BODY_BYTES = 100 * 1024;
+const MAX_UPLOAD_MS = 60_000;
 
 export async function buildServer(context: Context): Promise<FastifyInstance> {
   const {settings, db} = context;
   const loggerInstance: FastifyBaseLogger = context.log;
   const server = Fastify({
     loggerInstance,
-    logController: new LogController({disableRequestLogging: true}),
+    logController: new LogController({
+      disableRequestLogging: settings.LOG_LEVEL !== 'debug',
+    }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
     trustProxy: settings.TRUST_PROXY,
   });
   const answers = new AnswerCache(context);
   await answers.catchUp();
   server.addHook('onClose', async () => answers.close());
   server.setErrorHandler(answerError);
-  await server.register(rateLimit, {
-    max: settings.RATE_LIMIT_PER_MINUTE,
-    timeWindow: 60_000,
-  });
+  server.addHook('onRequest', addSecurityHeaders);
+  await limitRequests(server, settings.RATE_LIMIT_PER_MINUTE);
 
   server.get('/health', async () => {
     await db.selectFrom('revision').select('topic').limit(1).execute();

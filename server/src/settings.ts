@@ -2,6 +2,28 @@ import * as z from 'zod';
 
 const wholeNumber = z.coerce.number<string>().int();
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const trustedProxies = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .transform(text =>
+    ['true', 'false', 'none'].includes(text)
+      ? text === 'true'
+      : text.split(',').map(part => part.trim()),
+  )
+  .refine(
+    value => !Array.isArray(value) || z.array(proxy).safeParse(value).success,
+    'expected loopback, uniquelocal, addresses or ranges with commas between, true or false',
+  );
+
 const settingsSchema = z.object({
   PORT: wholeNumber.min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -17,7 +39,7 @@ const settingsSchema = z.object({
   STORE_API_DAILY_CALLS: wholeNumber.positive().default(8000),
   EDITOR_PASSWORD: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber.positive().default(1200),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: trustedProxies.prefault('loopback'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

@@ -23,6 +23,12 @@ export async function migrate(
     },
   });
   const {error} = await migrator.migrateToLatest();
+  const unknown = /migration (\S+) is missing/.exec(String(error));
+  if (unknown) {
+    throw new Error(
+      `a newer release wrote it (migration ${unknown[1]}); upgrade sba or restore a backup`,
+    );
+  }
   if (error) {
     throw error;
   }

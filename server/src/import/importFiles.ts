@@ -1,4 +1,7 @@
+import {setTimeout} from 'node:timers/promises';
+import {causeOf} from '../causeOf';
 import type {Context} from '../context';
+import {RETRY_MS} from '../database/sqlite';
 import {heldSnapshots, storeCounts} from '../market/snapshotStore';
 import {lockMarket} from '../market/topics';
 import {countFile, type FileCount} from './countFile';
@@ -82,7 +85,7 @@ function store(
 
 const refused = ({name}: StoreFile, error: unknown): Outcome => ({
   name,
-  refusal: (error as Error).message,
+  refusal: causeOf(error),
 });
 
 /**
@@ -112,6 +115,8 @@ export async function importFiles(
     } catch (error) {
       outcomes.push(refused(counted.file, error));
     }
+    // Long enough for a server that waits to write to get its turn.
+    await setTimeout(4 * RETRY_MS);
   }
   return outcomes;
 }
