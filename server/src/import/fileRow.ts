@@ -4,8 +4,12 @@ import {COLUMNS, type Header} from './header';
 
 const OLD_SCHEME_CODE = /^[A-Z]\d\d[A-Z]\d\d$/;
 const CODE = /^[A-Z0-9]+$/;
-/** Spreadsheets add ".0"; the interior ministry's form of the code adds "00". */
-const DONG_CODE = /^(\d{8})(?:00)?(?:\.0+)?$/;
+/** The interior ministry's form of the code adds "00". */
+const DONG_CODE = /^(\d{8})(?:00)?$/;
+
+/** Undoes what a spreadsheet does to a number: 11,230,710 or 11230710.0. */
+const plainDigits = (code: string): string =>
+  code.replace(/\.00?$|[,. ](?=\d{3})/g, '');
 
 const isBlank = (bytes: string): boolean => !/[^ \t]/.test(bytes);
 
@@ -24,7 +28,8 @@ export class FileRow implements StoreRow {
     this.id = this.code(places.id);
     this.mainCode = this.code(places.mainCode);
     this.subCode = this.code(places.subCode);
-    this.dongCode = DONG_CODE.exec(this.code(places.dongCode))?.[1] ?? '';
+    this.dongCode =
+      DONG_CODE.exec(plainDigits(this.code(places.dongCode)))?.[1] ?? '';
   }
 
   get name(): string {
@@ -125,8 +130,7 @@ export class FileRow implements StoreRow {
     code: 'provinceCode' | 'districtCode',
     name: keyof StoreRow,
   ): string {
-    return Number(this.text(code)) === Number(this[code])
-      ? this.text(name)
-      : '';
+    const given = plainDigits(this.code(this.header.places[code]));
+    return given === this[code] ? this.text(name) : '';
   }
 }

@@ -1,3 +1,4 @@
+import type {Region} from '@sba/core';
 import type {HeldSnapshot} from '../market/snapshotStore';
 import type {DongCount} from '../market/storeCounter';
 import type {FileCount} from './countFile';
@@ -11,8 +12,7 @@ const MIN_SECTORS = 5;
 const partial = (sign: string): Error =>
   new Error(`looks partial: ${sign}; use --force if it is whole`);
 
-export const showDong = ({regions: [, , dong]}: DongCount): string =>
-  `${dong.name} (${dong.code})`;
+export const showDong = ({name, code}: Region): string => `${name} (${code})`;
 
 export function checkSectors({dongs, rows}: FileCount): void {
   const {size} = new Set(
@@ -36,7 +36,7 @@ export function checkNoShrinking(
     const stored = held.get(dong.regions[2].code);
     if (stored?.dataMonth === month && dong.totalStores < stored.totalStores) {
       throw partial(
-        `it would shrink ${showDong(dong)} from ${showCount(stored.totalStores, 'store')} to ${dong.totalStores.toLocaleString('en')} within ${showMonth(month)}`,
+        `it would shrink ${showDong(dong.regions[2])} from ${showCount(stored.totalStores, 'store')} to ${dong.totalStores.toLocaleString('en')} within ${showMonth(month)}`,
       );
     }
     if (stored && stored.dataMonth < month) {

@@ -7,6 +7,7 @@ import {lockMarket} from '../market/topics';
 import {countFile, type FileCount} from './countFile';
 import {checkNotFuture, monthInName, showMonth} from './dataMonth';
 import {checkNoShrinking, checkSectors, showDong} from './guards';
+import {packDong, unpackDong, type PackedDong} from './packedDong';
 import {checkedSize, type StoreFile} from './storeFile';
 import type {Imported, Outcome} from './summary';
 
@@ -17,9 +18,10 @@ export interface ImportOptions {
   onProgress?: (file: StoreFile, percent: number) => void;
 }
 
-interface CountedFile extends FileCount {
+interface CountedFile extends Omit<FileCount, 'dongs'> {
   file: StoreFile;
   month: string;
+  dongs: PackedDong[];
 }
 
 async function count(
@@ -33,17 +35,20 @@ async function count(
   const counted = await countFile(file, bytesRead =>
     options.onProgress?.(file, Math.floor((100 * bytesRead) / size)),
   );
-  return {...counted, file, month};
+  if (!options.force) {
+    checkSectors(counted);
+  }
+  return {...counted, file, month, dongs: counted.dongs.map(packDong)};
 }
 
 /** Each half of a split dong would pass for the whole, so both are refused. */
 function checkNotSplit(counted: CountedFile, all: CountedFile[]): void {
-  const codes = new Set(counted.dongs.map(dong => dong.regions[2].code));
+  const codes = new Set(counted.dongs.map(dong => dong.region.code));
   for (const other of all) {
-    const shared = other.dongs.find(dong => codes.has(dong.regions[2].code));
+    const shared = other.dongs.find(dong => codes.has(dong.region.code));
     if (shared && other !== counted && other.month === counted.month) {
       throw new Error(
-        `shares ${showDong(shared)} with ${other.file.name}: a dong may not be split over two files`,
+        `shares ${showDong(shared.region)} with ${other.file.name}: a dong may not be split over two files`,
       );
     }
   }
@@ -54,12 +59,12 @@ function store(
   counted: CountedFile,
   force: boolean,
 ): Promise<Imported> {
-  const {dongs, month, repeated, unplaced} = counted;
+  const {month, repeated, unplaced} = counted;
+  const dongs = counted.dongs.map(unpackDong);
   return db.transaction().execute(async transaction => {
     await lockMarket(transaction);
     if (!force) {
-      checkSectors(counted);
-      const codes = dongs.map(dong => dong.regions[2].code);
+      const codes = counted.dongs.map(dong => dong.region.code);
       checkNoShrinking(dongs, month, await heldSnapshots(transaction, codes));
     }
     const stored = await storeCounts(transaction, dongs, {

@@ -67,6 +67,9 @@ export class RowSplitter {
   }
 
   private cellsOf({bytes}: Line): string[] | undefined {
+    if (!bytes.includes('"')) {
+      return bytes.split(this.header.separator);
+    }
     const {data, errors}: ParseResult<string[]> = this.parser.parse(
       bytes,
       0,
