@@ -3,6 +3,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
+import {onTestFinished} from 'vitest';
 
 /** With this set, every test that asks for a database gets a PostgreSQL one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
@@ -33,4 +34,11 @@ export async function createDatabase() {
       }
     },
   };
+}
+
+/** The settings of a new database that goes when the test ends. */
+export async function databaseForTest() {
+  const {env, drop} = await createDatabase();
+  onTestFinished(drop);
+  return env;
 }

@@ -5,7 +5,9 @@ import {lineError, MAX_ROW_BYTES, ROW_TOO_LONG, type Line} from './lines';
 /** With fewer rows before it, a short last cell says nothing. */
 const MIN_ROWS_TO_JUDGE = 100;
 
-export const cutOff = (line: Line): Error =>
+const NEVER_CLOSED = 'opens a quote that it never closes';
+
+const cutOff = (line: Line): Error =>
   new Error(`is cut off in the middle of line ${line.number}`);
 
 export interface Row {
@@ -36,9 +38,12 @@ export class RowSplitter {
         }
       : next;
     if (line.bytes.length > MAX_ROW_BYTES) {
-      throw lineError(line, `opens a quote that ${ROW_TOO_LONG}`);
+      throw lineError(line, `${NEVER_CLOSED}, or ${ROW_TOO_LONG}`);
     }
     const cells = this.cellsOf(line);
+    if (this.open && cells?.some(cell => this.holdsRow(cell))) {
+      throw lineError(line, NEVER_CLOSED);
+    }
     this.open = cells ? undefined : line;
     if (!cells) {
       return undefined;
@@ -53,7 +58,7 @@ export class RowSplitter {
   end(): void {
     if (this.open) {
       throw this.open.bytes.includes('\n')
-        ? lineError(this.open, 'opens a quote that is never closed')
+        ? lineError(this.open, NEVER_CLOSED)
         : cutOff(this.open);
     }
   }
@@ -64,6 +69,11 @@ export class RowSplitter {
       cells.length === width ||
       (cells.length > width && cells.slice(width).every(cell => !cell.trim()))
     );
+  }
+
+  /** Two stray quotes would turn the rows between them into one long name. */
+  private holdsRow(cell: string): boolean {
+    return cell.split(this.header.separator).length >= this.header.width;
   }
 
   private cellsOf({bytes}: Line): string[] | undefined {

@@ -128,7 +128,7 @@ export class StoreCounter {
     if (++dong.total > MAX_DONG_STORES) {
       const {code, name} = dong.regions[2];
       throw new Error(
-        `${name} (${code}) has over ${MAX_DONG_STORES.toLocaleString('en')} stores`,
+        `has over ${MAX_DONG_STORES.toLocaleString('en')} stores in ${name} (${code})`,
       );
     }
     const type = this.typeOf(dong, row);
