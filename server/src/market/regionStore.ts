@@ -1,10 +1,8 @@
 import type {Region} from '@sba/core';
 import type {Db} from '../database/open';
 import {announceChange} from '../database/revisions';
+import {COUNTRY, lineageOf} from './regionCodes';
 import {districtTopic, lockMarket, REGIONS_TOPIC} from './topics';
-
-/** The parent code of provinces. */
-export const COUNTRY = '';
 
 /** The regions in use: the parts of one region, or with no code all of them. */
 export async function readRegions(
@@ -21,6 +19,26 @@ export async function readRegions(
     query = query.where('parentCode', '=', parentCode);
   }
   return query.execute();
+}
+
+export async function isInUse(db: Db, code: string): Promise<boolean> {
+  const region = await db
+    .selectFrom('region')
+    .select('retired')
+    .where('code', '=', code)
+    .executeTakeFirst();
+  return region?.retired === 0;
+}
+
+/** Whether the service has dropped this region, or one that it lies in. */
+export async function isRetired(db: Db, code: string): Promise<boolean> {
+  const retired = await db
+    .selectFrom('region')
+    .select('code')
+    .where('code', 'in', [COUNTRY, ...lineageOf(code)])
+    .where('retired', '=', 1)
+    .executeTakeFirst();
+  return retired !== undefined;
 }
 
 /** When the service last listed the parts of a region, if it ever has. */

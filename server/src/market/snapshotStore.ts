@@ -1,4 +1,5 @@
 import {
+  koreanDate,
   marketSnapshotSchema,
   type Category,
   type MarketSnapshot,
@@ -24,7 +25,9 @@ export interface Edition {
   source: SnapshotSource;
 }
 
-export function lastDayOf(dataMonth: string): string {
+const codeOf = (count: DongCount): string => count.regions[2].code;
+
+function lastDayOf(dataMonth: string): string {
   const year = Number(dataMonth.slice(0, 4));
   const month = Number(dataMonth.slice(4));
   return new Date(Date.UTC(year, month, 0)).toISOString().slice(0, 10);
@@ -51,13 +54,29 @@ export async function heldSnapshots(
   );
 }
 
-export function parseSnapshot(row: MarketTables['snapshot']): MarketSnapshot {
-  return marketSnapshotSchema.parse({
-    ...row,
-    sectors: JSON.parse(row.sectors),
-    subCategories: JSON.parse(row.subCategories),
-    fetchedAt: new Date(row.fetchedAt).toISOString(),
-  });
+export async function readSnapshots(
+  db: Db,
+  dongCodes: string[],
+): Promise<MarketSnapshot[]> {
+  const rows = await db
+    .selectFrom('snapshot')
+    .selectAll()
+    .where('dongCode', 'in', dongCodes)
+    .execute();
+  return rows.map(row =>
+    marketSnapshotSchema.parse({
+      ...row,
+      sectors: JSON.parse(row.sectors),
+      subCategories: JSON.parse(row.subCategories),
+      fetchedAt: new Date(row.fetchedAt).toISOString(),
+    }),
+  );
+}
+
+async function announceDongs(db: Db, dongCodes: string[]): Promise<void> {
+  for (const topic of new Set(dongCodes.map(districtTopic))) {
+    await announceChange(db, topic);
+  }
 }
 
 async function writeSnapshot(
@@ -97,7 +116,6 @@ export async function storeCounts(
   {dataMonth, fetchedAt, source}: Edition,
 ): Promise<DongCount[]> {
   await lockMarket(transaction);
-  const codeOf = (count: DongCount): string => count.regions[2].code;
   const held = await heldSnapshots(transaction, counts.map(codeOf));
   const stored = counts.filter(count => {
     const before = held.get(codeOf(count));
@@ -122,8 +140,58 @@ export async function storeCounts(
       subCategories: JSON.stringify(count.subCategories),
     });
   }
-  for (const topic of new Set(stored.map(codeOf).map(districtTopic))) {
-    await announceChange(transaction, topic);
-  }
+  await announceDongs(transaction, stored.map(codeOf));
   return stored;
+}
+
+/**
+ * Restarts the age of dongs held for a later month than the service has just
+ * given: they are the newest there is, and asking again would only cost calls.
+ */
+export async function confirmNewer(
+  transaction: Db,
+  counts: DongCount[],
+  {dataMonth, fetchedAt}: Edition,
+): Promise<void> {
+  if (counts.length > 0) {
+    await transaction
+      .updateTable('snapshot')
+      .set({fetchedAt})
+      .where('dongCode', 'in', counts.map(codeOf))
+      .where('dataDate', '>', lastDayOf(dataMonth))
+      .execute();
+    await announceDongs(transaction, counts.map(codeOf));
+  }
+}
+
+/** Stores that the service lists no stores in these dongs, unless some are held. */
+export async function storeEmpty(
+  transaction: Db,
+  dongCodes: string[],
+  fetchedAt: number,
+): Promise<void> {
+  if (dongCodes.length === 0) {
+    return;
+  }
+  await lockMarket(transaction);
+  const held = await heldSnapshots(transaction, dongCodes);
+  const {newest} = await transaction
+    .selectFrom('snapshot')
+    .select(eb => eb.fn.max<string | null>('dataDate').as('newest'))
+    .where('totalStores', '>', 0)
+    .executeTakeFirstOrThrow();
+  const empty = dongCodes.filter(code => !held.get(code)?.totalStores);
+  for (const dongCode of empty) {
+    await writeSnapshot(transaction, {
+      dongCode,
+      // An empty answer names no month.
+      dataDate: newest ?? koreanDate(fetchedAt),
+      totalStores: 0,
+      fetchedAt,
+      source: 'service',
+      sectors: '[]',
+      subCategories: '[]',
+    });
+  }
+  await announceDongs(transaction, empty);
 }

@@ -1,14 +1,20 @@
 import {districtCodeOf} from '@sba/core';
 import type {Db} from '../database/open';
 import {announceChange} from '../database/revisions';
+import {SAMPLE_PROVINCE} from './regionCodes';
 
 /** Changes with every write to the market's tables. */
 export const MARKET_TOPIC = 'market';
 export const REGIONS_TOPIC = 'regions';
 
-/** One topic a district, so that a build leaves other districts' answers ready. */
+/**
+ * One topic a district, so that a build leaves other districts' answers ready.
+ * The sample's answers end with the first real data, wherever that is.
+ */
 export const districtTopic = (code: string): string =>
-  `district:${districtCodeOf(code)}`;
+  code.startsWith(SAMPLE_PROVINCE)
+    ? MARKET_TOPIC
+    : `district:${districtCodeOf(code)}`;
 
 /**
  * Makes other writers of market data wait until this transaction ends, so that
