@@ -55,7 +55,11 @@ async function countOnce(
       if (row.dongCode && !row.dongCode.startsWith(code)) {
         throw new Mismatch('they hold stores of another area');
       }
-      counter.add(row);
+      try {
+        counter.add(row);
+      } catch (tooMany) {
+        throw new ServiceFailure('unusable', (tooMany as Error).message);
+      }
     }
     progress.pagesDone += 1;
   };
