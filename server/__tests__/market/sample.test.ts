@@ -1,8 +1,8 @@
 import {districtSchema, marketSnapshotSchema} from '@sba/core';
 import {expect, test} from 'vitest';
-import {runCli} from './support/cli';
-import {writeStoreFile} from './support/storeFiles';
-import {testServer} from './support/testServer';
+import {runCli} from '../support/cli';
+import {writeStoreFile} from '../support/storeFiles';
+import {testServer} from '../support/testServer';
 
 const DONG = '00110510';
 
