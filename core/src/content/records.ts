@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {proseMatcher} from './search';
+import {proseMatcher} from '../search';
 
 export const tipCardSchema = z.object({
   id: z.string(),

@@ -1,0 +1,4 @@
+export * from './bundledRates';
+export * from './draftMessages';
+export * from './drafts';
+export * from './records';
