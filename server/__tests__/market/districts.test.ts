@@ -12,7 +12,7 @@ import {
   withTimings,
 } from '../support/market';
 import {storeRows, writeStoreFile} from '../support/storeFiles';
-import {altered, PASSING_FAULTS} from '../support/storeServiceFaults';
+import {altered, noData, PASSING_FAULTS} from '../support/storeServiceFaults';
 
 const URL = `/districts/${DISTRICT}`;
 const EVENTUALLY = {timeout: 30_000};
@@ -89,6 +89,16 @@ test('a listed dong with no stores is part of its district', async () => {
   standIn.regions.set('30170999', '빈동');
 
   expect(totalsOf(await get(URL))).toEqual([5, 2006, 0]);
+});
+
+test('an empty answer for a whole district makes no dong zero', async () => {
+  const {get, report} = await serverWithStandIn({
+    intercept: ({kind, code}) =>
+      kind === 'stores' && code === DISTRICT ? noData : undefined,
+  });
+
+  expect((await get(URL)).status).toBe(404);
+  expect((await report(SMALL)).body.totalStores).toBe(5);
 });
 
 test('a new data month renews the whole district, less its retired dongs', async () => {

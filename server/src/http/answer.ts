@@ -12,7 +12,9 @@ export interface Answer {
 export function prepareAnswer(value: unknown): Answer {
   const plain = Buffer.from(JSON.stringify(value));
   const digest = createHash('sha1').update(plain).digest('base64url');
-  return {plain, gzip: gzipSync(plain), etag: `W/"${digest}"`};
+  // Copied, or each would keep zlib's whole 16 KB working buffer alive.
+  const gzip = Buffer.from(gzipSync(plain, {level: 9}));
+  return {plain, gzip, etag: `W/"${digest}"`};
 }
 
 export function sendAnswer(reply: FastifyReply, answer: Answer): FastifyReply {

@@ -53,36 +53,44 @@ export class Builder {
       if (!(await isInUse(this.context.db, code))) {
         return;
       }
+      // Zero would be shown for 30 days, so the service must say it twice.
       count = await countArea(this.service, code, job);
     }
-    await this.store(code, count, count.dongs.length === 0 ? [code] : []);
+    if (count.dongs.length > 0) {
+      await this.store(code, count, []);
+    } else {
+      await this.ensureNoStoresHeld([code]);
+      await this.store(code, count, [code]);
+    }
   }
 
   private async buildDistrict(code: string, job: CountJob): Promise<void> {
+    const {db, log} = this.context;
     if (!(await this.lists.renewDownTo(code, job))) {
       return;
     }
-    let count = await countArea(this.service, code, job);
-    if (count.dongs.length === 0) {
-      count = await countArea(this.service, code, job);
-    }
+    const count = await countArea(this.service, code, job);
     const counted = new Set(count.dongs.map(dong => dong.regions[2].code));
-    const uncounted = async (): Promise<string[]> =>
-      (await readRegions(this.context.db, code))
-        .map(dong => dong.code)
-        .filter(dong => !counted.has(dong));
+    const listed = async (): Promise<string[]> =>
+      (await readRegions(db, code)).map(dong => dong.code);
     if (counted.has('')) {
       // Some rows name no dong, so only asking for each dong counts them right.
-      for (const dong of await readRegions(this.context.db, code)) {
-        await this.buildDong(dong.code, job);
+      for (const dong of await listed()) {
+        await this.buildDong(dong, job);
       }
-      await this.store(code, {...count, dongs: []}, []);
-      return;
+      return this.store(code, {...count, dongs: []}, []);
     }
-    if ((await uncounted()).length > 0) {
+    if ((await listed()).some(dong => !counted.has(dong))) {
       await this.lists.renew(code, job);
     }
-    await this.store(code, count, await uncounted());
+    const uncounted = (await listed()).filter(dong => !counted.has(dong));
+    if (counted.size === 0) {
+      // Every real district has stores, so this is no proof of empty dongs.
+      await this.ensureNoStoresHeld(uncounted);
+      log.warn(`Storing nothing: the store service lists no stores in ${code}`);
+      return this.store(code, count, []);
+    }
+    await this.store(code, count, uncounted);
   }
 
   private async relistDongs(district: string, job: CountJob): Promise<void> {
@@ -92,21 +100,22 @@ export class Builder {
     }
   }
 
+  private async ensureNoStoresHeld(dongCodes: string[]): Promise<void> {
+    const held = await heldSnapshots(this.context.db, dongCodes);
+    if ([...held.values()].some(snapshot => snapshot.totalStores > 0)) {
+      throw new ServiceFailure(
+        'unusable',
+        'the store service lists no stores where there were some',
+      );
+    }
+  }
+
   private async store(
     code: string,
     {dataMonth, dongs}: AreaCount,
     emptyDongs: string[],
   ): Promise<void> {
     const {db, now, log} = this.context;
-    const held = await heldSnapshots(db, emptyDongs);
-    const emptied = emptyDongs.filter(dong => held.get(dong)?.totalStores);
-    if (emptied.length > 0) {
-      const doubt = `the store service lists no stores in ${emptied.join(', ')}, which had some`;
-      if (dongs.length === 0) {
-        throw new ServiceFailure('unusable', doubt);
-      }
-      log.warn(`Keeping what is stored: ${doubt}`);
-    }
     const edition = {dataMonth, fetchedAt: now(), source: 'service'} as const;
     await db.transaction().execute(async transaction => {
       await storeCounts(transaction, dongs, edition);

@@ -1,7 +1,7 @@
 import {comparePlaceNames, type Region} from '@sba/core';
 import {prepareAnswer, type Answer} from '../http/answer';
 import {sourceIsAway, type Market} from './market';
-import {levelOf} from './regionCodes';
+import {COUNTRY, levelOf} from './regionCodes';
 import {LIST_LIFE_MS} from './regionLists';
 import {RegionSearch} from './regionSearch';
 import {isRetired, readListedAt, readRegions} from './regionStore';
@@ -52,15 +52,20 @@ export class RegionAnswers {
 
   async search(query: string): Promise<Answer> {
     const listing = this.listEveryDong();
-    let found = await this.find(query);
-    if (found.length === 0 && listing) {
-      // "No such dong" would be untrue while some lists are still to come.
-      const outcome = await listing.wait();
-      found = await this.find(query);
-      const isBlind =
-        outcome === 'running' ||
-        (outcome === 'failed' && (await this.currentIndex()).isEmpty);
-      if (found.length === 0 && isBlind) {
+    let index = await this.currentIndex();
+    let found = index.find(query);
+    if (
+      listing &&
+      (!index.isComplete ||
+        (await readListedAt(this.market.context.db, COUNTRY)) === undefined)
+    ) {
+      const outcome = await (found.length > 0
+        ? listing.waitBriefly()
+        : listing.wait());
+      index = await this.currentIndex();
+      found = index.find(query);
+      // "No such dong" would be untrue while some lists are missing.
+      if (found.length === 0 && outcome !== 'done' && !index.isComplete) {
         throw sourceIsAway();
       }
     }
@@ -79,10 +84,6 @@ export class RegionAnswers {
       }
     });
     return listing;
-  }
-
-  private async find(query: string): Promise<Region[]> {
-    return (await this.currentIndex()).find(query);
   }
 
   private async currentIndex(): Promise<RegionSearch> {

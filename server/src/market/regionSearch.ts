@@ -35,9 +35,15 @@ function spellingsOf({level, name}: Region): string[] {
 
 /** Finds dongs by name, alone or with words of their province and district. */
 export class RegionSearch {
+  /** False with no regions, or while the parts of one are unknown. */
+  readonly isComplete: boolean;
   private readonly entries: Entry[] = [];
 
   constructor(regions: Region[]) {
+    const parents = new Set(regions.map(region => region.parentCode));
+    this.isComplete =
+      regions.length > 0 &&
+      regions.every(({level, code}) => level === 3 || parents.has(code));
     const known = new Map(
       regions.map(region => [
         region.code,
@@ -61,10 +67,6 @@ export class RegionSearch {
       }
     }
     this.entries.sort((a, b) => comparePlaceNames(a.dong.path, b.dong.path));
-  }
-
-  get isEmpty(): boolean {
-    return this.entries.length === 0;
   }
 
   /** The best matches first, and equal ones in the order of their paths. */
