@@ -1,16 +1,12 @@
-import {readFileSync} from 'node:fs';
-import {parse} from 'csv-parse/sync';
 import {describe, expect, test} from 'vitest';
 import {runCli} from '../support/cli';
 import {databaseForTest} from '../support/database';
+import {expectRealReports, realRows} from '../support/expectedReports';
 import {REAL_DATA_DIR, realData} from '../support/realData';
 import {runningServer} from '../support/running';
 
 const HOEGI = realData('stores/seoul_hoegi_202603.csv');
 const DAEJEON = realData('stores/daejeon_202603.csv');
-
-const rowsOf = (path: string) =>
-  parse<Record<string, string>>(readFileSync(path), {bom: true, columns: true});
 
 async function serverWith(...files: string[]) {
   const env = await databaseForTest();
@@ -21,41 +17,13 @@ async function serverWith(...files: string[]) {
 describe.skipIf(!REAL_DATA_DIR)('the real files of 2026-03', () => {
   test('all 83 dongs match the expected reports over HTTP', async () => {
     const server = await serverWith(DAEJEON, HOEGI);
-    const expected = rowsOf(realData('expected_reports_202603.csv'));
-    expect(expected).toHaveLength(83);
-    for (const row of expected) {
-      const {dongCode} = row;
-      const report = await server.json(`/market/${dongCode}`);
-      const dongs = await server.json(
-        `/regions?parent=${dongCode.slice(0, 5)}`,
-      );
-      const found = {
-        dongCode: report.dongCode,
-        dongName: dongs.find(dong => dong.code === dongCode).name,
-        totalStores: `${report.totalStores}`,
-        subCategories: `${report.subCategories.length}`,
-        rareTypes: `${report.subCategories.filter(type => type.count <= 2).length}`,
-      };
-      report.sectors.slice(0, 3).forEach(({name, count}, index) => {
-        found[`top${index + 1}`] = name;
-        found[`count${index + 1}`] = `${count}`;
-        found[`share${index + 1}`] = (
-          Math.round((count * 1000) / report.totalStores) / 10
-        ).toFixed(1);
-      });
-      expect(found).toEqual(row);
-      expect(report).toMatchObject({
-        dataDate: '2026-03-31',
-        stale: false,
-        sample: false,
-      });
-    }
+    await expectRealReports(server.json);
   });
 
   test('the rare types of 회기동 carry their shops and addresses', async () => {
     const server = await serverWith(HOEGI);
     const {subCategories} = await server.json('/market/11230710');
-    const stores = rowsOf(HOEGI);
+    const stores = realRows('stores/seoul_hoegi_202603.csv');
     expect(subCategories.filter(type => type.shops)).toHaveLength(62);
     for (const {subCode, shops} of subCategories.filter(type => type.shops)) {
       const expected = stores

@@ -5,7 +5,7 @@ import {onTestFinished} from 'vitest';
 import {importFiles, type ImportOptions} from '../../src/import/importFiles';
 import {findStoreFiles} from '../../src/import/storeFile';
 import {describeOutcome} from '../../src/import/summary';
-import {parseSnapshot} from '../../src/market/snapshotStore';
+import {readSnapshots} from '../../src/market/snapshotStore';
 import {HEADER, storeRows, toCsv, type MadeDong} from './storeFiles';
 import {testContext} from './testServer';
 
@@ -56,19 +56,20 @@ export async function importer() {
     },
     async held() {
       const {db} = context;
-      const rows = await db
-        .selectFrom('snapshot')
-        .selectAll()
-        .orderBy('dongCode')
+      const regions = await db
+        .selectFrom('region')
+        .select(['code', 'name'])
+        .orderBy('code')
         .execute();
+      const snapshots = (
+        await readSnapshots(db, ['', ...regions.map(({code}) => code)])
+      )
+        .map(snapshot => ({...snapshot, fetchedAt: ''}))
+        .sort((a, b) => Number(a.dongCode) - Number(b.dongCode));
       return {
-        snapshots: rows.map(row => ({...parseSnapshot(row), fetchedAt: ''})),
-        totals: rows.map(row => [row.dataDate, row.totalStores]),
-        regions: await db
-          .selectFrom('region')
-          .select(['code', 'name'])
-          .orderBy('code')
-          .execute(),
+        snapshots,
+        totals: snapshots.map(one => [one.dataDate, one.totalStores]),
+        regions,
       };
     },
   };
