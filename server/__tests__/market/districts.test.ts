@@ -5,6 +5,7 @@ import {
   DAY_MS,
   DISTRICT,
   ELSEWHERE,
+  EVENTUALLY,
   gate,
   marketServer,
   serverWithStandIn,
@@ -15,7 +16,6 @@ import {storeRows, writeStoreFile} from '../support/storeFiles';
 import {altered, noData, PASSING_FAULTS} from '../support/storeServiceFaults';
 
 const URL = `/districts/${DISTRICT}`;
-const EVENTUALLY = {timeout: 30_000};
 const THIRD = {...SMALL, code: '30170650'};
 const totalsOf = ({body}) => body.dongs.map(dong => dong.totalStores);
 

@@ -7,6 +7,7 @@ import {
   DAY_MS,
   DISTRICT,
   ELSEWHERE,
+  EVENTUALLY,
   gate,
   marketServer,
   serverWithStandIn,
@@ -15,8 +16,6 @@ import {
 } from '../support/market';
 import {storeRows, writeStoreFile} from '../support/storeFiles';
 import {noData, stall} from '../support/storeServiceFaults';
-
-const EVENTUALLY = {timeout: 30_000};
 
 test('a first report is built from every page', async () => {
   const {report, get} = await serverWithStandIn();

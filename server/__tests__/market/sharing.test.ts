@@ -7,6 +7,7 @@ import {
   DAY_MS,
   DISTRICT,
   ELSEWHERE,
+  EVENTUALLY,
   gate,
   marketServer,
   serverWithStandIn,
@@ -15,8 +16,6 @@ import {
 } from '../support/market';
 import {stall} from '../support/storeServiceFaults';
 import {testContext} from '../support/testServer';
-
-const EVENTUALLY = {timeout: 30_000};
 
 test('two servers and 50 callers of one cold dong cause one build', async () => {
   const first = await serverWithStandIn({latencyMs: 50});

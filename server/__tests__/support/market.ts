@@ -30,6 +30,9 @@ export const ELSEWHERE: MadeDong = {
 };
 export const DISTRICT = '30170';
 
+/** For expect.poll: long enough for a busy machine. */
+export const EVENTUALLY = {timeout: 30_000};
+
 /** Changes waits for one test. */
 export function withTimings(changes: Partial<typeof timings>) {
   const before = {...timings};

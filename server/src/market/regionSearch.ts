@@ -12,6 +12,8 @@ import {lineageOf} from './regionCodes';
 const MAX_RESULTS = 50;
 // Ranks after every match of the dong's own name.
 const THROUGH_PATH = MATCH.inside + 1;
+// Ranks last: a query such as 서구둔산 runs from one name into the next.
+const ACROSS_NAMES = Number.MAX_SAFE_INTEGER;
 
 interface Entry {
   dong: Region & {path: string};
@@ -21,10 +23,14 @@ interface Entry {
   path: SearchKey;
 }
 
-/** The ways people write a name: 충청북도 as 충북, and 둔산2동 as 둔산동. */
+/** The ways people write a name: 충북 for 충청북도, 서울시, 둔산동 for 둔산2동. */
 function spellingsOf({level, name}: Region): string[] {
   if (level === 1) {
-    return [name, name.replace(/^(.).([남북])도$/, '$1$2')];
+    return [
+      name,
+      name.replace(/^(.).([남북])도$/, '$1$2'),
+      name.replace(/특별자치|특별|광역/, ''),
+    ];
   }
   return [
     name,
@@ -91,9 +97,7 @@ export class RegionSearch {
           sum + Math.min(best(matcher, name), best(matcher, above)),
         THROUGH_PATH,
       );
-      return byWord < Infinity || whole(path) === null
-        ? byWord
-        : Number.MAX_SAFE_INTEGER;
+      return byWord < Infinity || whole(path) === null ? byWord : ACROSS_NAMES;
     };
     return this.entries
       .map(entry => ({dong: entry.dong, rank: rankOf(entry)}))
