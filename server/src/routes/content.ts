@@ -5,6 +5,7 @@ import {readImage} from '../content/images';
 import {found, idIn} from '../content/lookUp';
 import {publishedQa, publishedTips, storedRates} from '../content/published';
 import {loadStarterContent} from '../content/starter/load';
+import {editorRoutes} from '../editor/routes';
 import {sendAnswer} from '../http/answer';
 import type {RouteOptions} from '../http/routeOptions';
 
@@ -27,6 +28,7 @@ export const contentRoutes: FastifyPluginAsync<RouteOptions> = async (
   const {db} = context;
   await loadStarterContent(context);
   await answers.catchUp();
+  await server.register(editorRoutes, {prefix: '/editor', context, answers});
 
   server.get('/tips', async (_request, reply) =>
     sendAnswer(reply, await answers.get('tip', '', () => publishedTips(db))),

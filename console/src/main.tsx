@@ -1,0 +1,7 @@
+import {createRoot} from 'react-dom/client';
+import {Console} from './Console';
+
+const root = document.getElementById('root');
+if (root) {
+  createRoot(root).render(<Console />);
+}

@@ -1,0 +1,17 @@
+import {defaultTheme, type RaThemeOptions} from 'react-admin';
+
+/** The app's palette, with the fonts of the editor's own computer. */
+export const theme: RaThemeOptions = {
+  ...defaultTheme,
+  palette: {
+    primary: {main: '#4A4CD6'},
+    secondary: {main: '#4A4CD6'},
+    background: {default: '#F3F4FB'},
+  },
+  shape: {borderRadius: 8},
+  typography: {
+    fontFamily:
+      "system-ui, 'Apple SD Gothic Neo', 'Malgun Gothic', 'Noto Sans CJK KR', sans-serif",
+    button: {textTransform: 'none', fontWeight: 700},
+  },
+};
