@@ -8,8 +8,8 @@ import {onTestFinished} from 'vitest';
 /** With this set, every test that asks for a database gets a PostgreSQL one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function runSql(statement: string, url = POSTGRES_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement);
   await client.end();
@@ -20,7 +20,7 @@ export async function createDatabase() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'sba-'));
   const name = `sba_${randomUUID().replaceAll('-', '')}`;
   if (POSTGRES_URL) {
-    await administer(`create database ${name}`);
+    await runSql(`create database ${name}`);
   }
   return {
     env: {
@@ -30,7 +30,7 @@ export async function createDatabase() {
     async drop() {
       rmSync(DATA_DIR, {recursive: true, force: true});
       if (POSTGRES_URL) {
-        await administer(`drop database ${name} with (force)`);
+        await runSql(`drop database ${name} with (force)`);
       }
     },
   };
