@@ -8,6 +8,16 @@ export const theme: RaThemeOptions = {
     secondary: {main: '#4A4CD6'},
     background: {default: '#F3F4FB'},
   },
+  components: {
+    ...defaultTheme.components,
+    MuiTableCell: {styleOverrides: {root: {wordBreak: 'keep-all'}}},
+    RaSimpleFormIterator: {
+      // By default a row's move and remove buttons show only under the mouse.
+      styleOverrides: {
+        root: {'& .RaSimpleFormIterator-action': {visibility: 'visible'}},
+      },
+    },
+  },
   shape: {borderRadius: 8},
   typography: {
     fontFamily:

@@ -77,6 +77,8 @@ test('after ten tries, sign-in is refused for a while', async () => {
   const {server} = await testServer({EDITOR_PASSWORD: PASSWORD});
   const signIn = password => consoleOf(server)('POST', 'session', {password});
   for (let tries = 0; tries < 10; tries++) {
+    // Requests from outside the console use up no tries.
+    await server.inject({method: 'POST', url: '/editor/session'});
     expect((await signIn('mistyped')).statusCode).toBe(401);
   }
   const refused = await signIn(PASSWORD);

@@ -1,4 +1,5 @@
 import {draftMessage} from '@sba/core';
+import {useIsMutating} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {
   DeleteButton,
@@ -29,9 +30,11 @@ const checkWith =
 
 function Actions(): ReactElement {
   const isStored = useRecordContext()?.id !== undefined;
+  // A save during an upload would go out with the image that it replaces.
+  const isBusy = useIsMutating() > 0;
   return (
     <Toolbar sx={{justifyContent: 'space-between'}}>
-      <SaveButton alwaysEnable />
+      <SaveButton alwaysEnable={!isBusy} disabled={isBusy} />
       {isStored && <DeleteButton mutationMode="pessimistic" />}
     </Toolbar>
   );

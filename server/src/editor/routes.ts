@@ -45,7 +45,6 @@ export const editorRoutes: FastifyPluginAsync<RouteOptions> = async (
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  // Before the rate limit, so that another site cannot use up the sign-ins.
   const refuseOtherSites = async (request: FastifyRequest): Promise<void> => {
     const changes = request.method !== 'GET' && request.method !== 'HEAD';
     if (changes && !request.headers[CONSOLE_HEADER]) {
@@ -57,6 +56,7 @@ export const editorRoutes: FastifyPluginAsync<RouteOptions> = async (
 
   server.post(
     '/session',
+    // This hook runs first, so another site cannot use up the sign-ins.
     {onRequest: refuseOtherSites, config: {rateLimit: SIGN_IN_LIMIT}},
     async (request, reply) => {
       if (!sessions) {
