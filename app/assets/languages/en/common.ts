@@ -1,0 +1,41 @@
+export const common = {
+  tabs: {
+    MarketTab: 'Market',
+    CalculatorsTab: 'Calculators',
+    TipsTab: 'Tips',
+    QaTab: 'Q&A',
+    SavedTab: 'Saved',
+  },
+  titles: {
+    RegionPicker: 'Market',
+    Report: 'Report',
+    RareTypes: 'Rare Types',
+    TradePicker: 'My trade',
+    Compare: 'Compare',
+    ComparePicker: 'Add an area',
+    Calculators: 'Calculators',
+    PayCalculator: 'Pay Calculator',
+    VatSimulator: 'VAT Simulator',
+    Tips: 'Tips',
+    CardViewer: 'Tip',
+    QaList: 'Q&A',
+    QaDetail: 'Q&A',
+    Saved: 'Saved',
+  },
+  back: 'Back',
+  retry: 'Retry',
+  loading: 'Loading',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  loadFailed: "Couldn't load data",
+  storage: {
+    writeFailed: "Couldn't save on this phone. Free some space and retry.",
+    readFailed:
+      "Some saved items couldn't be opened. They are kept; try restarting the app.",
+  },
+  crash: {
+    title: 'This screen ran into a problem',
+    hint: 'Your saved items are safe.',
+    goBack: 'Go back',
+  },
+};

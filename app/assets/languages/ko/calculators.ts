@@ -1,0 +1,3 @@
+import type {calculators as english} from '../en/calculators';
+
+export const calculators: typeof english = {};

@@ -1,0 +1,7 @@
+import {ads} from './ads';
+import {calculators} from './calculators';
+import {common} from './common';
+import {content} from './content';
+import {market} from './market';
+
+export const ko = {common, market, calculators, content, ads};

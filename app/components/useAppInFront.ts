@@ -1,0 +1,15 @@
+import {useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+const isInFront = (): boolean =>
+  AppState.currentState !== 'background' &&
+  AppState.currentState !== 'inactive';
+
+export function useAppInFront(): boolean {
+  return useSyncExternalStore(subscribe, isInFront);
+}

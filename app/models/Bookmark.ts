@@ -1,0 +1,10 @@
+import * as z from 'zod';
+import {localRecordSchema} from './LocalRecord';
+
+export const bookmarkSchema = localRecordSchema.extend({
+  targetType: z.enum(['tip', 'qa']),
+  targetId: z.string(),
+  /** Kept, so that a bookmark can say what is gone. */
+  title: z.string(),
+});
+export type Bookmark = z.infer<typeof bookmarkSchema>;

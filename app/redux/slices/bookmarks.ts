@@ -1,0 +1,4 @@
+import {bookmarkSchema} from '../../models/Bookmark';
+import {createRecordList} from './recordList';
+
+export const bookmarks = createRecordList('bookmarks', bookmarkSchema);

@@ -1,0 +1,67 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {BuildProgress} from '@sba/core';
+import {useCallback, useMemo} from 'react';
+import {
+  resourceKey,
+  resources,
+  type ResourceData,
+  type ResourceName,
+} from '../services/resources';
+import {useAppDispatch, useAppSelector} from './hooks';
+import {resourceQueries, type Failure} from './slices/resourceQueries';
+
+export interface ResourceState<Data> {
+  /** The server's latest answer, or else the phone's copy. */
+  data: Data | undefined;
+  /** Why the last request failed. It stays until one succeeds. */
+  failure: Failure | undefined;
+  loading: boolean;
+  /** Set while the server is building it. */
+  progress: BuildProgress | undefined;
+  reload: () => void;
+}
+
+const {cached, fetched} = resourceQueries.endpoints;
+
+/**
+ * Shows the phone's copy at once and asks the server, again whenever the
+ * screen or the app comes back into view. A null id asks for nothing.
+ */
+export function useResource<Name extends ResourceName>(
+  name: Name,
+  id: string | null = '',
+): ResourceState<ResourceData<Name>> {
+  const dispatch = useAppDispatch();
+  const ref = useMemo(() => (id === null ? null : {name, id}), [name, id]);
+  const copy = cached.useQuery(ref ?? skipToken, {refetchOnFocus: false});
+  const answer = fetched.useQuery(ref ?? skipToken);
+  const progress = useAppSelector(state =>
+    ref ? state.buildProgress[resourceKey(ref)] : undefined,
+  );
+
+  const ask = useCallback(
+    (forceRefetch: number | true) => {
+      if (ref) {
+        void dispatch(fetched.initiate(ref, {subscribe: false, forceRefetch}));
+      }
+    },
+    [dispatch, ref],
+  );
+  useFocusEffect(
+    useCallback(() => ask(resources[name].freshSeconds || true), [ask, name]),
+  );
+  const reload = useCallback(() => ask(true), [ask]);
+
+  return {
+    data: (answer.currentData ?? copy.currentData ?? undefined) as
+      ResourceData<Name> | undefined,
+    // Until the copy is read, a failure would flash an error over good data.
+    failure: copy.isFetching
+      ? undefined
+      : (answer.error as Failure | undefined),
+    loading: answer.isFetching || copy.isFetching,
+    progress,
+    reload,
+  };
+}
