@@ -17,12 +17,28 @@ const compact = (text: string): string =>
 const isSyllable = (character: string): boolean =>
   character >= '가' && character <= '힣';
 
+// Spelling a syllable is slow, and names repeat the same few hundred.
+const spellings = new Map<string, {letters: string; initial: string}>();
+
+function spell(character: string): {letters: string; initial: string} {
+  if (!isSyllable(character)) {
+    return {letters: disassemble(character), initial: character};
+  }
+  const spelling = spellings.get(character) ?? {
+    letters: disassemble(character),
+    initial: getChoseong(character),
+  };
+  spellings.set(character, spelling);
+  return spelling;
+}
+
 export function searchKey(text: string): SearchKey {
   const key: SearchKey = {letters: '', initials: '', starts: new Set()};
   for (const character of compact(text)) {
     key.starts.add(key.letters.length);
-    key.letters += disassemble(character);
-    key.initials += isSyllable(character) ? getChoseong(character) : character;
+    const {letters, initial} = spell(character);
+    key.letters += letters;
+    key.initials += initial;
   }
   return key;
 }

@@ -1,4 +1,47 @@
+import {adRequestSchema, crashReportSchema, installSchema} from '@sba/core';
 import type {FastifyPluginAsync} from 'fastify';
+import {recordCrash, registerInstall} from '../ads/installs';
+import {countResponse, dropPastShowings, showNextAd} from '../ads/showings';
 import type {RouteOptions} from '../http/routeOptions';
 
-export const adRoutes: FastifyPluginAsync<RouteOptions> = async () => {};
+const SWEEP_MS = 10 * 60_000;
+
+export const adRoutes: FastifyPluginAsync<RouteOptions> = async (
+  server,
+  {context},
+) => {
+  const sweep = (): Promise<void> =>
+    dropPastShowings(context).catch(error =>
+      context.log.warn({err: error}, 'Past ad counts were not dropped'),
+    );
+  await sweep();
+  const sweeper = setInterval(sweep, SWEEP_MS).unref();
+  server.addHook('onClose', async () => clearInterval(sweeper));
+
+  server.post('/installs', async (request, reply) => {
+    await registerInstall(context, installSchema.parse(request.body).deviceId);
+    return reply.code(204).send();
+  });
+
+  server.post('/crashes', async (request, reply) => {
+    await recordCrash(context, crashReportSchema.parse(request.body));
+    return reply.code(204).send();
+  });
+
+  server.post('/ads/next', async (request, reply) => {
+    const {deviceId, hiddenAdIds} = adRequestSchema.parse(request.body);
+    const ad = await showNextAd(context, deviceId, hiddenAdIds);
+    return ad ?? reply.code(204).send();
+  });
+
+  for (const total of ['taps', 'reports'] as const) {
+    server.post<{Params: {id: string}}>(
+      `/ads/:id(^[\\w-]+$)/${total}`,
+      async (request, reply) => {
+        const {deviceId} = installSchema.parse(request.body);
+        await countResponse(context, request.params.id, deviceId, total);
+        return reply.code(204).send();
+      },
+    );
+  }
+};

@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {dropPastShowings} from '../src/ads/showings';
+import {testServer} from './support/testServer';
+
+const DAY_MS = 86_400_000;
+const post = (server, url, payload) =>
+  server.inject({method: 'POST', url, payload});
+
+async function adServer(env?) {
+  const running = await testServer(env);
+  const time = {now: Date.parse('2027-01-06T23:59:00+09:00')};
+  running.context.now = () => time.now;
+  const next = async (deviceId, more = {}) => {
+    const answer = await post(running.server, '/ads/next', {deviceId, ...more});
+    return answer.statusCode === 204 ? null : answer.json().id;
+  };
+  return {...running, db: running.context.db, time, next};
+}
+
+test('fifty simultaneous requests over two servers get the starter ad three times', async () => {
+  const first = await adServer();
+  const second = await adServer(first.env);
+  const deviceId = randomUUID();
+  const shown = await Promise.all(
+    Array.from({length: 50}, (_, index) =>
+      // Two SQLite connections in one process would block each other.
+      (index % 2 && first.env.DATABASE_URL ? second : first).next(deviceId),
+    ),
+  );
+  expect(shown.filter(Boolean)).toEqual(Array(3).fill('calculators'));
+  expect(await second.next(deviceId.toUpperCase())).toBeNull();
+  expect(await first.next(randomUUID())).toBe('calculators');
+
+  first.time.now += 60_000;
+  expect(await first.next(deviceId)).toBe('calculators');
+  await dropPastShowings(first.context);
+  expect(
+    await first.db.selectFrom('adShowing').select('day').execute(),
+  ).toEqual([{day: '2027-01-07'}]);
+  expect(await first.db.selectFrom('ad').select('showings').execute()).toEqual([
+    {showings: 5},
+  ]);
+});
+
+test('running ads rotate; others and hidden ones never show', async () => {
+  const {db, next, time} = await adServer();
+  const starter = await db.selectFrom('ad').selectAll().executeTakeFirst();
+  await db
+    .insertInto('ad')
+    .values([
+      {...starter, id: 'second'},
+      {...starter, id: 'draft', published: 0},
+      {...starter, id: 'over', endsAt: new Date(time.now).toISOString()},
+      {
+        ...starter,
+        id: 'later',
+        startsAt: new Date(time.now + DAY_MS).toISOString(),
+      },
+    ])
+    .execute();
+  const deviceId = randomUUID();
+  const shown = [];
+  for (let turn = 0; turn < 7; turn++) {
+    shown.push(await next(deviceId));
+  }
+  expect(shown.slice(0, 2).sort()).toEqual(['calculators', 'second']);
+  expect(shown.filter(id => id === 'second')).toHaveLength(3);
+  expect(shown[6]).toBeNull();
+  expect(
+    await next(randomUUID(), {hiddenAdIds: ['calculators', 'second']}),
+  ).toBeNull();
+});
+
+test('taps and reports count once a showing, and a reported ad stays away', async () => {
+  const {server, db, next} = await adServer();
+  const deviceId = randomUUID();
+  await next(deviceId);
+  for (const total of ['taps', 'taps', 'reports', 'reports']) {
+    await post(server, `/ads/calculators/${total}`, {deviceId});
+  }
+  expect(await db.selectFrom('ad').selectAll().execute()).toMatchObject([
+    {showings: 1, taps: 1, reports: 1},
+  ]);
+  expect(await next(deviceId)).toBeNull();
+});
+
+test.each(['/installs', '/ads/next', '/ads/calculators/taps', '/crashes'])(
+  '%s refuses a malformed device id',
+  async url => {
+    const {server} = await testServer();
+    const answer = await post(server, url, {
+      deviceId: "1' or 1=1",
+      kind: 'Error',
+      stack: '',
+    });
+    expect(answer.statusCode).toBe(400);
+    expect(answer.json().message).toContain('deviceId');
+  },
+);
+
+test('an install registers once, and crashes group by kind and stack', async () => {
+  const {server, db} = await adServer();
+  const [one, two] = [randomUUID(), randomUUID()];
+  for (const [deviceId, kind] of [
+    [one, 'TypeError'],
+    [one, 'TypeError'],
+    [two, 'TypeError'],
+    [two, 'RangeError'],
+  ]) {
+    expect((await post(server, '/installs', {deviceId})).statusCode).toBe(204);
+    await post(server, '/crashes', {deviceId, kind, stack: 'at a (index:1:2)'});
+  }
+  expect(
+    await db.selectFrom('deviceInstall').selectAll().execute(),
+  ).toHaveLength(2);
+  expect(
+    await db
+      .selectFrom('crashGroup')
+      .select(['kind', 'crashes'])
+      .orderBy('kind')
+      .execute(),
+  ).toEqual([
+    {kind: 'RangeError', crashes: 1},
+    {kind: 'TypeError', crashes: 3},
+  ]);
+  expect(
+    await db.selectFrom('crashInstall').selectAll().execute(),
+  ).toHaveLength(3);
+});
