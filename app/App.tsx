@@ -1,11 +1,24 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState, type ComponentType, type ReactElement} from 'react';
+import {
+  useCallback,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {AdSlot} from './components/AdSlot';
 import {AppProviders} from './components/AppProviders';
+import {BackendAdSlot} from './components/BackendAdSlot';
+import {CrashBoundary} from './components/CrashBoundary';
 import type {IconName} from './components/Icon';
 import {NoticeBar} from './components/Notices';
 import {stackOptions, tabOptions} from './components/navigationOptions';
+import {TabBarWithAd} from './components/TabBarWithAd';
+import {useColors} from './components/theme';
 import type {
   ScreenName,
   ScreenParams,
@@ -14,6 +27,7 @@ import type {
   TabParams,
 } from './models/Routes';
 import {createAppStore, type AppStore} from './redux/store';
+import {useInstallRegistration} from './redux/useInstallRegistration';
 import {CalculatorsScreen} from './screens/CalculatorsScreen';
 import {CardViewerScreen} from './screens/CardViewerScreen';
 import {ComparePickerScreen} from './screens/ComparePickerScreen';
@@ -83,11 +97,15 @@ export const TABS: Record<TabName, {icon: IconName; screens: ScreenName[]}> = {
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<ScreenParams>();
 
+const CrashLayout = ({children}: {children: ReactElement}): ReactElement => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
+
 function TabStack({route}: {route: {name: TabName}}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
-      <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Navigator screenOptions={stackOptions} screenLayout={CrashLayout}>
         {TABS[route.name].screens.map(name => (
           <Stack.Screen
             key={name}
@@ -102,10 +120,20 @@ function TabStack({route}: {route: {name: TabName}}): ReactElement {
   );
 }
 
-function TabNavigator(): ReactElement {
+function TabNavigator({Slot}: {Slot: AdSlot}): ReactElement {
   const {t} = useTranslation();
+  const {muted} = useColors();
+  useInstallRegistration();
+  const tabBar = useCallback(
+    (bar: BottomTabBarProps) => (
+      <TabBarWithAd {...bar} Slot={Slot} adFreeScreens={CALCULATOR_SCREENS} />
+    ),
+    [Slot],
+  );
   return (
-    <Tabs.Navigator>
+    <Tabs.Navigator
+      tabBar={tabBar}
+      screenOptions={{tabBarInactiveTintColor: muted}}>
       {(Object.keys(TABS) as TabName[]).map(name => (
         <Tabs.Screen
           key={name}
@@ -121,13 +149,17 @@ function TabNavigator(): ReactElement {
 interface Props {
   /** Tests pass a store built on a fake API. */
   appStore?: AppStore;
+  adSlot?: AdSlot;
 }
 
-export default function App({appStore}: Props): ReactElement {
+export default function App({
+  appStore,
+  adSlot = BackendAdSlot,
+}: Props): ReactElement {
   const [store] = useState(() => appStore ?? createAppStore(backendApi));
   return (
     <AppProviders appStore={store}>
-      <TabNavigator />
+      <TabNavigator Slot={adSlot} />
     </AppProviders>
   );
 }

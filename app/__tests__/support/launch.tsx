@@ -1,6 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {getLocales} from 'react-native-localize';
 import App from '../../App';
+import {PlaceholderAdSlot} from '../../components/AdSlot';
 import {createAppStore} from '../../redux/store';
 import {createFakeApi} from './fakeApi';
 
@@ -8,10 +9,14 @@ import {createFakeApi} from './fakeApi';
 export const pass = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts the whole app on whatever the mock storage holds. */
-export async function launch({api = createFakeApi(), language = 'en'} = {}) {
+export async function launch({
+  api = createFakeApi(),
+  language = 'en',
+  adSlot = PlaceholderAdSlot,
+} = {}) {
   jest.mocked(getLocales).mockReturnValue([{languageCode: language}]);
   const appStore = createAppStore(api);
-  render(<App appStore={appStore} />);
+  render(<App appStore={appStore} adSlot={adSlot} />);
   await pass();
   return {api, store: appStore.store};
 }
