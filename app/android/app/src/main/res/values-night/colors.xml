@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#13131F</color>
+</resources>
