@@ -24,8 +24,7 @@ test('fifty simultaneous requests over two servers get the starter ad three time
   const deviceId = randomUUID();
   const shown = await Promise.all(
     Array.from({length: 50}, (_, index) =>
-      // Two SQLite connections in one process would block each other.
-      (index % 2 && first.env.DATABASE_URL ? second : first).next(deviceId),
+      (index % 2 ? second : first).next(deviceId),
     ),
   );
   expect(shown.filter(Boolean)).toEqual(Array(3).fill('calculators'));

@@ -4,7 +4,7 @@ import {recordCrash, registerInstall} from '../ads/installs';
 import {countResponse, dropPastShowings, showNextAd} from '../ads/showings';
 import type {RouteOptions} from '../http/routeOptions';
 
-const SWEEP_MS = 10 * 60_000;
+const SWEEP_MS = 60_000;
 
 export const adRoutes: FastifyPluginAsync<RouteOptions> = async (
   server,
@@ -14,7 +14,6 @@ export const adRoutes: FastifyPluginAsync<RouteOptions> = async (
     dropPastShowings(context).catch(error =>
       context.log.warn({err: error}, 'Past ad counts were not dropped'),
     );
-  await sweep();
   const sweeper = setInterval(sweep, SWEEP_MS).unref();
   server.addHook('onClose', async () => clearInterval(sweeper));
 

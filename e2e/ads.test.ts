@@ -1,0 +1,35 @@
+import {expect, test} from 'vitest';
+import {runProduct} from './support/product';
+
+const product = runProduct();
+const TABS = ['Market', 'Calculators', 'Tips', 'Q&A', 'Saved'];
+
+test('the starter ad sits above every tab, opens the calculators and can be hidden', async () => {
+  const phone = await product.newPhone();
+  const {page} = phone;
+  const banner = page.getByRole('link', {name: /^Ad: /});
+  for (const tab of TABS) {
+    await phone.openTab(tab);
+    const ad = await banner.boundingBox();
+    const tabs = await page.getByRole('tablist').boundingBox();
+    expect(ad).toMatchObject({width: 320, height: 50});
+    expect(tabs.y - (ad.y + ad.height)).toBeGreaterThanOrEqual(8);
+  }
+  await banner.tap();
+  await page.getByRole('tab', {name: 'Calculators', selected: true}).waitFor();
+  await phone.button('Hide and report this ad').tap();
+  await phone.text('Ad space').waitFor();
+  expect(await banner.count()).toBe(0);
+});
+
+test('with the backend down, every tab opens over the placeholder', async () => {
+  const phone = await product.newPhone();
+  await phone.goOffline();
+  await phone.restart();
+  for (const tab of TABS) {
+    await phone.openTab(tab);
+    await phone.page.getByRole('tab', {name: tab, selected: true}).waitFor();
+    expect(await phone.text('Ad space').count()).toBe(1);
+    expect(await phone.text('This screen ran into a problem').count()).toBe(0);
+  }
+});
