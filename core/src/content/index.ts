@@ -1,4 +1,3 @@
-export * from './bundledRates';
 export * from './draftMessages';
 export * from './drafts';
 export * from './records';

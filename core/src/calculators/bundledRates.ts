@@ -1,4 +1,4 @@
-import type {RatesConfig} from '../calculators';
+import type {RatesConfig} from './ratesConfig';
 
 const PENSION_LIMIT_JULY_2026 = {
   from: '2026-07-01',
