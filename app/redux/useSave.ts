@@ -11,7 +11,7 @@ import {useServices} from './hooks';
 export function useSave(): (change: UnknownAction) => Promise<boolean> {
   const {store, persistor, records} = useServices();
   const notify = useNotify();
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'content']);
 
   return useCallback(
     change => {
@@ -21,9 +21,9 @@ export function useSave(): (change: UnknownAction) => Promise<boolean> {
         if (!written) {
           notify({
             message: t(
-              records.openedWhole
-                ? 'storage.writeFailed'
-                : 'storage.readFailed',
+              records.overLimit
+                ? 'content:saved.overLimit'
+                : 'storage.writeFailed',
             ),
             action: {label: t('retry'), onPress: write},
             durationMs: 10_000,

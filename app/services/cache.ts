@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
-import {writeEntry} from './deviceStorage';
+import {EntryTooLarge, writeEntry} from './deviceStorage';
 
 const KEPT_PREFIX = 'cache:kept:';
 const RECENT_PREFIX = 'cache:recent:';
@@ -45,15 +45,26 @@ export class Cache {
         if (slot.kept === 'recent') {
           await this.evict(MAX_RECENT_ENTRIES, slot.key);
         }
-        await writeEntry(storageKey(slot), value);
+        const text = JSON.stringify(value);
+        await (this.pinned()?.has(slot.key)
+          ? this.writeMakingRoom(storageKey(slot), text)
+          : writeEntry(storageKey(slot), text));
       })
       .catch(() => undefined);
     return this.writes;
   }
 
-  /** Frees room for the user's own records. */
-  dropRecent(): Promise<void> {
-    return this.evict(0);
+  /** For what the user saved: on a full store, recent copies give way to it. */
+  async writeMakingRoom(key: string, text: string): Promise<void> {
+    try {
+      await writeEntry(key, text);
+    } catch (error) {
+      if (error instanceof EntryTooLarge) {
+        throw error;
+      }
+      await this.evict(0);
+      await writeEntry(key, text);
+    }
   }
 
   private async evict(limit: number, newest?: string): Promise<void> {
@@ -65,12 +76,25 @@ export class Cache {
     const stored = (await AsyncStorage.getAllKeys())
       .filter(key => key.startsWith(RECENT_PREFIX))
       .map(key => key.slice(RECENT_PREFIX.length));
-    const newestFirst = [
-      ...new Set([...(newest ? [newest] : []), ...order, ...stored]),
-    ].filter(key => !pinned.has(key));
+    const known = [
+      ...new Set([
+        ...(newest ? [newest] : []),
+        ...order.filter(key => stored.includes(key)),
+        ...stored,
+      ]),
+    ];
+    const evictable = known.filter(key => !pinned.has(key));
     await AsyncStorage.removeMany(
-      newestFirst.slice(limit).map(key => RECENT_PREFIX + key),
+      evictable.slice(limit).map(key => RECENT_PREFIX + key),
     );
-    await writeEntry(ORDER_KEY, newestFirst.slice(0, limit));
+    // Pinned keys lead, so that a deleted region's report outlasts its Undo.
+    const newestFirst = [
+      ...known.filter(key => pinned.has(key)),
+      ...evictable.slice(0, limit),
+    ];
+    // A lost order only makes the next eviction less fair.
+    await writeEntry(ORDER_KEY, JSON.stringify(newestFirst)).catch(
+      () => undefined,
+    );
   }
 }

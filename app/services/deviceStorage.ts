@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // Android would store a larger entry, and then fail to read it back.
-const MAX_ENTRY_BYTES = 1_900_000;
+export const MAX_ENTRY_BYTES = 1_900_000;
 
-function utf8Length(text: string): number {
-  return encodeURIComponent(text).replace(/%../g, '.').length;
-}
+// Hermes and browsers have it; React Native's types leave it out.
+declare const TextEncoder: new () => {encode: (text: string) => Uint8Array};
 
-export async function writeEntry(key: string, value: unknown): Promise<void> {
-  const text = JSON.stringify(value);
-  if (text.length > MAX_ENTRY_BYTES / 3 && utf8Length(text) > MAX_ENTRY_BYTES) {
-    throw new RangeError(`${key} is too large to store`);
+export class EntryTooLarge extends Error {}
+
+export async function writeEntry(key: string, text: string): Promise<void> {
+  if (new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) {
+    throw new EntryTooLarge(`${key} is too large to store`);
   }
   await AsyncStorage.setItem(key, text);
 }

@@ -1,86 +1,146 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Storage} from 'redux-persist';
+import {v4 as uuid} from 'uuid';
 import type {Cache} from './cache';
-import {writeEntry} from './deviceStorage';
-import {decodeRecords, type RecordFormat} from './recordFormat';
+import {EntryTooLarge} from './deviceStorage';
+import {decodeRecords, mergeRecords, type RecordFormat} from './recordFormat';
+
+/** Where one slice is kept during this run. */
+interface Home {
+  /** The slice's own key, or a new side key if its own could not be read. */
+  key: string;
+  /** Side entries that were read in, and go once the slice is written. */
+  absorbed: string[];
+  written?: string;
+  /** The slice's latest state, until it is stored. */
+  unwritten?: string;
+  overLimit?: boolean;
+}
+
+interface Entry {
+  key: string;
+  text?: string;
+  state?: object;
+}
+
+const sidePrefix = (key: string): string => `${key}:side:`;
 
 /**
  * The user's records on the phone. What could not be read is never written
  * over, and what could not be written is held for another try.
  */
 export class RecordStorage {
-  private readonly unreadable = new Set<string>();
-  private readonly unwritten = new Map<string, unknown>();
+  private readonly homes: Home[] = [];
   private writes: Promise<void> = Promise.resolve();
-  private foundDamage = false;
+  private foundFault = false;
 
   constructor(private readonly cache: Cache) {}
 
   get openedWhole(): boolean {
-    return this.unreadable.size === 0 && !this.foundDamage;
+    return !this.foundFault;
+  }
+
+  /** A list has outgrown one entry, so freeing space would not help. */
+  get overLimit(): boolean {
+    return this.homes.some(home => home.unwritten && home.overLimit);
   }
 
   /** redux-persist's view of it, for one slice. */
   engineFor(format: RecordFormat): Storage {
+    const home: Home = {key: '', absorbed: []};
+    this.homes.push(home);
     return {
-      getItem: key => this.read(key, format),
-      setItem: (key, state) => this.write(key, state),
+      getItem: key => this.open(key, format, home),
+      setItem: async (_key, state) => {
+        // redux-persist goes on changing the object that it passes.
+        home.unwritten = JSON.stringify(state);
+        await this.settle();
+      },
       removeItem: key => AsyncStorage.removeItem(key),
     };
   }
 
   /** Waits for writes under way, retries failed ones, and says if all went in. */
   async settle(): Promise<boolean> {
-    this.writes = this.writes.then(() => this.writeUnwritten());
+    let allWritten = true;
+    this.writes = this.writes.then(async () => {
+      for (const home of this.homes) {
+        allWritten = (await this.write(home)) && allWritten;
+      }
+    });
     await this.writes;
-    return this.unwritten.size === 0;
+    return allWritten;
   }
 
-  private async read(
+  private async open(
     key: string,
     format: RecordFormat,
+    home: Home,
   ): Promise<object | undefined> {
+    const [own, sides] = await Promise.all([
+      this.read(key, format),
+      this.readSides(key, format),
+    ]);
+    home.key = own ? key : `${sidePrefix(key)}${Date.now()}:${uuid()}`;
+    home.absorbed = sides.map(side => side.key);
+    home.written = own?.text;
+    return mergeRecords([own, ...sides].flatMap(entry => entry?.state ?? []));
+  }
+
+  private async readSides(key: string, format: RecordFormat): Promise<Entry[]> {
+    const keys = await AsyncStorage.getAllKeys().catch(() => {
+      this.foundFault = true;
+      return [];
+    });
+    const entries = await Promise.all(
+      keys
+        .filter(stored => stored.startsWith(sidePrefix(key)))
+        .sort()
+        .map(side => this.read(side, format)),
+    );
+    return entries.filter(entry => entry !== null);
+  }
+
+  /** Null for an entry that must be left as it is. */
+  private async read(key: string, format: RecordFormat): Promise<Entry | null> {
     try {
       const text = await AsyncStorage.getItem(key);
       if (text === null) {
-        return undefined;
+        return {key};
       }
-      const decoded = await decodeRecords(text, format);
-      if (decoded.condition === 'newer') {
-        throw new RangeError(`${key} was written by a later release`);
-      }
-      if (decoded.condition === 'damaged') {
-        this.foundDamage = true;
+      const {state, damaged} = await decodeRecords(text, format);
+      if (damaged) {
+        this.foundFault = true;
         await AsyncStorage.setItem(`damaged:${key}:${Date.now()}`, text);
       }
-      return decoded.state;
+      return {key, text, state};
     } catch {
-      this.unreadable.add(key);
-      return undefined;
+      this.foundFault = true;
+      return null;
     }
   }
 
-  private async write(key: string, state: unknown): Promise<void> {
-    this.unwritten.set(key, state);
-    await this.settle();
-  }
-
-  private async writeUnwritten(): Promise<void> {
-    for (const [key, state] of [...this.unwritten]) {
-      if (this.unreadable.has(key)) {
-        continue;
-      }
-      try {
-        await writeEntry(key, state).catch(async () => {
-          await this.cache.dropRecent();
-          await writeEntry(key, state);
-        });
-        if (this.unwritten.get(key) === state) {
-          this.unwritten.delete(key);
-        }
-      } catch {
-        // It stays in `unwritten`, which settle reports.
-      }
+  private async write(home: Home): Promise<boolean> {
+    const text = home.unwritten;
+    if (text === undefined) {
+      return true;
     }
+    try {
+      if (text !== home.written) {
+        await this.cache.writeMakingRoom(home.key, text);
+        home.written = text;
+      }
+      if (home.absorbed.length > 0) {
+        await AsyncStorage.removeMany(home.absorbed);
+        home.absorbed = [];
+      }
+    } catch (error) {
+      home.overLimit = error instanceof EntryTooLarge;
+      return false;
+    }
+    if (home.unwritten === text) {
+      home.unwritten = undefined;
+    }
+    return true;
   }
 }
