@@ -1,6 +1,144 @@
-import type {ReactElement} from 'react';
-import {Page} from '../components/Page';
+import {koreanDate} from '@sba/core';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../components/AppText';
+import {Callout} from '../components/Callout';
+import {CardList} from '../components/CardList';
+import {DeletableCard} from '../components/DeletableCard';
+import type {IconName} from '../components/Icon';
+import {Segments} from '../components/Segments';
+import {StateMessage} from '../components/StateMessage';
+import type {Bookmark, BookmarkType} from '../models/Bookmark';
+import type {CalcRecord} from '../models/CalcRecord';
+import type {ScreenProps} from '../models/Routes';
+import type {SavedRegion} from '../models/SavedRegion';
+import {useAppSelector, useServices} from '../redux/hooks';
+import {bookmarks} from '../redux/slices/bookmarks';
+import {calcRecords} from '../redux/slices/calcRecords';
+import {savedRegions} from '../redux/slices/savedRegions';
+import {useDelete} from '../redux/useDelete';
+import {useResource} from '../redux/useResource';
 
-export function SavedScreen(): ReactElement {
-  return <Page />;
+const SEGMENTS = {
+  regions: {slice: 'savedRegions', icon: 'storefront-outline'},
+  calculations: {slice: 'calcRecords', icon: 'calculator-variant-outline'},
+  bookmarks: {slice: 'bookmarks', icon: 'bookmark-outline'},
+} as const satisfies Record<string, {slice: string; icon: IconName}>;
+type Segment = keyof typeof SEGMENTS;
+type SavedItem = SavedRegion | CalcRecord | Bookmark;
+
+export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
+  const {t} = useTranslation(['content', 'common']);
+  const {records} = useServices();
+  const deleteRecord = useDelete();
+  const [segment, setSegment] = useState<Segment>('regions');
+  const items: SavedItem[] = useAppSelector(
+    state => state[SEGMENTS[segment].slice].items,
+  );
+
+  // The backend's answers mark the bookmarks whose items are gone.
+  const idIfShown = (type: BookmarkType): '' | null =>
+    items.some(item => 'targetType' in item && item.targetType === type)
+      ? ''
+      : null;
+  const tips = useResource('tips', idIfShown('tip'));
+  const qaList = useResource('qaList', idIfShown('qa'));
+  const bookmarked = {
+    loading: tips.loading || qaList.loading,
+    reload() {
+      tips.reload();
+      qaList.reload();
+    },
+  };
+
+  const regionRow = (region: SavedRegion): ReactElement => (
+    <DeletableCard
+      title={region.label}
+      detail={t('saved.savedOn', {
+        date: koreanDate(new Date(region.createdAt)),
+      })}
+      onPress={() =>
+        navigation.navigate('Report', {
+          dongCode: region.dongCode,
+          label: region.label,
+        })
+      }
+      onDelete={() => deleteRecord(savedRegions.actions, region)}
+    />
+  );
+  const calculationRow = (record: CalcRecord): ReactElement => (
+    <DeletableCard
+      title={record.label}
+      detail={t('saved.savedOn', {
+        date: koreanDate(new Date(record.updatedAt)),
+      })}
+      onPress={() =>
+        navigation.navigate(
+          record.kind === 'pay' ? 'PayCalculator' : 'VatSimulator',
+          {recordId: record.id},
+        )
+      }
+      onDelete={() => deleteRecord(calcRecords.actions, record)}
+    />
+  );
+  const bookmarkRow = (bookmark: Bookmark): ReactElement => (
+    <DeletableCard
+      title={bookmark.title}
+      detail={t(
+        bookmark.gone ? 'gone.title' : `bookmark.kinds.${bookmark.targetType}`,
+      )}
+      onPress={() =>
+        bookmark.targetType === 'tip'
+          ? navigation.navigate('CardViewer', {tipId: bookmark.targetId})
+          : navigation.navigate('QaDetail', {qaId: bookmark.targetId})
+      }
+      onDelete={() => deleteRecord(bookmarks.actions, bookmark)}
+    />
+  );
+
+  return (
+    <CardList
+      items={items}
+      source={
+        segment === 'bookmarks' && items.length > 0 ? bookmarked : undefined
+      }
+      header={
+        <>
+          <Segments
+            label={t('saved.kind')}
+            options={(Object.keys(SEGMENTS) as Segment[]).map(value => ({
+              value,
+              label: t(`saved.segments.${value}`),
+            }))}
+            value={segment}
+            onChange={setSegment}
+          />
+          {!records.openedWhole && (
+            <Callout tone="warning" text={t('common:storage.readFailed')} />
+          )}
+          {items.length > 0 && (
+            <AppText variant="small" color="muted" style={styles.hint}>
+              {t('saved.swipeHint')}
+            </AppText>
+          )}
+        </>
+      }
+      renderItem={({item}) => {
+        if ('targetType' in item) {
+          return bookmarkRow(item);
+        }
+        return 'kind' in item ? calculationRow(item) : regionRow(item);
+      }}
+      empty={
+        <StateMessage
+          icon={SEGMENTS[segment].icon}
+          title={t('saved.empty')}
+          hint={t(`saved.emptyHints.${segment}`)}
+        />
+      }
+    />
+  );
 }
+
+const styles = StyleSheet.create({hint: {textAlign: 'right'}});

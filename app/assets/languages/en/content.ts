@@ -1,1 +1,61 @@
-export const content = {};
+export const content = {
+  offline: {
+    title: 'Connect to load content',
+    hint: 'Once loaded, it can be read offline too.',
+    showingCopy: 'Offline – showing what was last loaded',
+  },
+  gone: {
+    title: 'No longer available',
+    hint: 'It has been taken down.',
+  },
+  bookmark: {
+    add: 'Add bookmark',
+    remove: 'Remove bookmark',
+    added: 'Bookmarked in Saved',
+    kinds: {tip: 'Tip', qa: 'Q&A'},
+  },
+  tips: {
+    empty: 'No tips yet',
+    emptyHint: 'New tips will appear here.',
+    cardCount_one: '{{count}} card',
+    cardCount_other: '{{count}} cards',
+    position: 'Card {{position}} of {{total}}',
+    previous: 'Previous card',
+    next: 'Next card',
+  },
+  qa: {
+    search: 'Search questions',
+    category: 'Category',
+    categories: {all: 'All', labor: 'Labor', tax: 'Tax'},
+    empty: 'No questions yet',
+    emptyHint: 'New questions will appear here.',
+    noMatch: 'No matching questions',
+    noMatchHint: 'Try fewer words or another category.',
+    showAll: 'Show all questions',
+    cautions: 'Cautions',
+    source: 'Source: {{source}}',
+    asOf: 'As of {{date}}',
+    footer: 'General guidance, not legal advice.',
+  },
+  saved: {
+    kind: 'Kind of saved item',
+    segments: {
+      regions: 'Regions',
+      calculations: 'Calculations',
+      bookmarks: 'Bookmarks',
+    },
+    empty: 'Nothing saved yet',
+    emptyHints: {
+      regions: 'Open a report in Market and tap the save icon.',
+      calculations: 'Work out pay or VAT in Calculators and tap Save.',
+      bookmarks: 'Open a tip or a question and tap the bookmark icon.',
+    },
+    savedOn: 'Saved {{date}}',
+    swipeHint: 'Swipe left to delete',
+    delete: 'Delete',
+    deleted_one: 'Deleted',
+    deleted_other: '{{count}} items deleted',
+    overLimit: "Couldn't save: this list is full. Delete some items in Saved.",
+    undo: 'Undo',
+  },
+};
