@@ -1,6 +1,139 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {
+  calculateVat,
+  filingDueDate,
+  nextFiling,
+  shiftFiling,
+  type Filing,
+} from '@sba/core';
 import type {ReactElement} from 'react';
-import {Page} from '../components/Page';
+import {FormProvider, useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {CalculatorPage} from '../components/CalculatorPage';
+import {Callout} from '../components/Callout';
+import {ChoiceField} from '../components/ChoiceField';
+import {FormField} from '../components/FormField';
+import {RatesNotice} from '../components/RatesNotes';
+import {VatWorking} from '../components/VatWorking';
+import type {VatCalculation, VatRecord} from '../models/CalcRecord';
+import {
+  vatFieldsOf,
+  vatForm,
+  vatInputsOf,
+  type VatFields,
+} from '../models/calculatorForms';
+import type {ScreenProps} from '../models/Routes';
+import {useCalcRecord} from '../redux/useCalcRecord';
+import {useRates} from '../redux/useRates';
 
-export function VatSimulatorScreen(): ReactElement {
-  return <Page />;
+export function VatSimulatorScreen({
+  route,
+}: ScreenProps<'VatSimulator'>): ReactElement {
+  const recordId = route.params?.recordId;
+  return <VatSimulator key={recordId} recordId={recordId} />;
+}
+
+/** The return next due and those either side; an older record adds its own. */
+function filingsOffered(record: VatRecord | undefined): Filing[] {
+  const next = nextFiling(Date.now());
+  const offered = [-1, 0, 1].map(halves => shiftFiling(next, halves));
+  const own = record && {year: record.year, period: record.inputs.period};
+  return own && !offered.some(filing => isSame(filing, own))
+    ? [own, ...offered]
+    : offered;
+}
+
+const isSame = (a: Filing, b: Filing): boolean =>
+  a.year === b.year && a.period === b.period;
+
+function VatSimulator({recordId}: {recordId?: string}): ReactElement {
+  const {t} = useTranslation('calculators');
+  const record = useCalcRecord('vat', recordId);
+  const form = useForm<VatFields>({
+    mode: 'onChange',
+    resolver: yupResolver(vatForm),
+    defaultValues: vatFieldsOf(record),
+  });
+  const fields = useWatch({control: form.control}) as VatFields;
+  const {year, period} = fields;
+  const filings = filingsOffered(record);
+  const {rates, outdated} = useRates(year, record, fields.recalculated);
+  const inputs = vatInputsOf(fields);
+  const calculation: VatCalculation | undefined = inputs && {
+    kind: 'vat',
+    year,
+    rates,
+    inputs,
+    result: calculateVat(inputs),
+  };
+  const nameOf = (filing: Filing): string =>
+    t(`vat.${filing.period}`, {year: filing.year});
+
+  return (
+    <FormProvider {...form}>
+      <CalculatorPage
+        guide={t('vat.guide')}
+        waiting={t('vat.waiting')}
+        recordId={recordId}
+        calculation={calculation}
+        defaultLabel={t('vat.defaultLabel', {filing: nameOf(fields)})}
+        working={
+          <>
+            {calculation && <VatWorking {...calculation} />}
+            {inputs?.cardSales ? (
+              <RatesNotice
+                year={year}
+                rates={rates}
+                outdated={outdated}
+                onRecalculate={() => form.setValue('recalculated', true)}
+              />
+            ) : null}
+            <Callout text={t('vat.generalOnly')} />
+          </>
+        }>
+        <FormField
+          name="sales"
+          affects="cardSales"
+          kind="money"
+          icon="cash-register"
+          label={t('vat.sales')}
+        />
+        <FormField
+          name="purchases"
+          kind="money"
+          icon="cart-outline"
+          label={t('vat.purchases')}
+          hint={t('vat.purchasesHint')}
+        />
+        <ChoiceField
+          label={t('vat.period')}
+          hint={t(`vat.due${period}`, {date: filingDueDate(fields)})}
+          options={filings.map((filing, value) => ({
+            value,
+            label: nameOf(filing),
+          }))}
+          value={filings.findIndex(filing => isSame(filing, fields))}
+          onChange={index => {
+            const filing = filings[index] ?? fields;
+            form.setValue('year', filing.year);
+            form.setValue('period', filing.period);
+          }}
+        />
+        <FormField
+          name="cardSales"
+          kind="money"
+          icon="credit-card-outline"
+          label={t('vat.cardSales')}
+          hint={t('vat.cardSalesHint')}
+        />
+        <FormField
+          name="interimPaid"
+          kind="money"
+          icon="receipt-text-check-outline"
+          label={t('vat.interim')}
+          hint={t('vat.interimHint')}
+        />
+      </CalculatorPage>
+    </FormProvider>
+  );
 }

@@ -56,8 +56,12 @@ export function regroupEdit(
   if (!ownCommas && !/^\d*$/.test(after)) {
     return {text: after, caret: after.length - tail.length};
   }
-  // Backspace over a comma is meant for the digit before it.
-  const overComma = inserted === '' && before === `${head},${tail}`;
+  // Backspace over a comma is meant for the digit before it. Only the caret
+  // tells that from 10700 pasted over 10,700; it may have moved already.
+  const overComma =
+    inserted === '' &&
+    before === `${head},${tail}` &&
+    (selection?.end === head.length + 1 || selection?.end === head.length);
   const kept = overComma ? head.slice(0, -1) : head + inserted;
   const text = groupDigits((kept + tail).replace(/,/g, ''));
   const digitsAfter = tail.replace(/,/g, '').length;

@@ -1,0 +1,88 @@
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {useRatesRefresh} from '../redux/useRates';
+import {AppText} from './AppText';
+import {Page} from './Page';
+import {SaveCalculation, type SaveProps} from './SaveCalculation';
+import {space, themed, TOUCH_SIZE} from './theme';
+import {useCalcSummary} from './useCalcSummary';
+
+interface Props extends SaveProps {
+  guide: string;
+  /** Stands where the bottom line will be. */
+  waiting: string;
+  working: ReactNode;
+  /** The fields. */
+  children: ReactNode;
+}
+
+/**
+ * Fields, working and Save, over a strip that keeps the bottom line in sight
+ * above the keyboard. A tap on the strip leads to the working.
+ */
+export function CalculatorPage({
+  guide,
+  waiting,
+  working,
+  children,
+  ...saving
+}: Props): ReactElement {
+  useRatesRefresh();
+  const styles = useStyles();
+  const summarize = useCalcSummary();
+  const page = useRef<ScrollView>(null);
+  const [fieldsHeight, setFieldsHeight] = useState(0);
+  const {calculation} = saving;
+
+  function showWorking(): void {
+    Keyboard.dismiss();
+    page.current?.scrollTo({y: fieldsHeight + space.md});
+  }
+
+  return (
+    <>
+      <Page ref={page}>
+        <View
+          style={styles.fields}
+          onLayout={event => setFieldsHeight(event.nativeEvent.layout.height)}>
+          <AppText color="muted">{guide}</AppText>
+          {children}
+        </View>
+        {working}
+        <SaveCalculation {...saving} />
+      </Page>
+      <TouchableRipple
+        role="button"
+        disabled={!calculation}
+        onPress={showWorking}
+        style={styles.strip}>
+        <AppText
+          testID="bottomLine"
+          aria-live="polite"
+          variant={calculation ? 'heading' : 'small'}
+          color={calculation ? 'accent' : 'muted'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.centred}>
+          {calculation ? summarize(calculation) : waiting}
+        </AppText>
+      </TouchableRipple>
+    </>
+  );
+}
+
+const useStyles = themed(colors =>
+  StyleSheet.create({
+    fields: {gap: 12},
+    strip: {
+      minHeight: TOUCH_SIZE,
+      justifyContent: 'center',
+      paddingHorizontal: space.md,
+      paddingVertical: space.xs,
+      borderTopWidth: 1,
+      borderColor: colors.line,
+      backgroundColor: colors.fill,
+    },
+    centred: {textAlign: 'center'},
+  }),
+);
