@@ -1,6 +1,55 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../components/AppText';
+import {IconAction} from '../components/IconAction';
 import {Page} from '../components/Page';
+import {PlaceFinder} from '../components/PlaceFinder';
+import {PlaceList} from '../components/PlaceList';
+import {RegionForm} from '../components/RegionForm';
+import {useHeaderActions} from '../components/useHeaderActions';
+import type {Place} from '../models/Place';
+import type {ScreenProps} from '../models/Routes';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
+import {marketChoices} from '../redux/slices/marketChoices';
 
-export function RegionPickerScreen(): ReactElement {
-  return <Page />;
+export function RegionPickerScreen({
+  navigation,
+}: ScreenProps<'RegionPicker'>): ReactElement {
+  const {t} = useTranslation('market');
+  const dispatch = useAppDispatch();
+  const recent = useAppSelector(state => state.marketChoices.recent);
+  useHeaderActions(
+    <>
+      <IconAction
+        icon="store-search-outline"
+        label={t('trade.title')}
+        onPress={() => navigation.navigate('TradePicker')}
+      />
+      <IconAction
+        icon="compare-horizontal"
+        label={t('compare.open')}
+        onPress={() => navigation.navigate('Compare')}
+      />
+    </>,
+  );
+
+  function open(place: Place): void {
+    dispatch(marketChoices.actions.visit(place));
+    navigation.navigate('Report', place);
+  }
+  return (
+    <Page>
+      <View>
+        <AppText variant="title" role="heading">
+          {t('picker.title')}
+        </AppText>
+        <AppText color="muted">{t('picker.guide')}</AppText>
+      </View>
+      <PlaceFinder onPick={open}>
+        <RegionForm submitLabel={t('picker.analyze')} onSubmit={open} />
+        <PlaceList title={t('picker.recent')} places={recent} onPick={open} />
+      </PlaceFinder>
+    </Page>
+  );
 }
