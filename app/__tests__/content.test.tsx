@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import {content, qaEntry, storedItems} from './support/contentFixtures';
+import {content, qaEntry} from './support/contentFixtures';
 import {createFakeApi, httpError} from './support/fakeApi';
 import {launch, pass, relaunch, tap} from './support/launch';
+import {storedItems} from './support/storage';
 
 async function open(tab: string, fixtures = content()) {
   const api = createFakeApi(fixtures);

@@ -9,6 +9,7 @@ import {DeletableCard} from '../components/DeletableCard';
 import type {IconName} from '../components/Icon';
 import {Segments} from '../components/Segments';
 import {StateMessage} from '../components/StateMessage';
+import {useCalcSummary} from '../components/useCalcSummary';
 import type {Bookmark, BookmarkType} from '../models/Bookmark';
 import type {CalcRecord} from '../models/CalcRecord';
 import type {ScreenProps} from '../models/Routes';
@@ -32,6 +33,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
   const {t} = useTranslation(['content', 'common']);
   const {records} = useServices();
   const deleteRecord = useDelete();
+  const summarize = useCalcSummary();
   const [segment, setSegment] = useState<Segment>('regions');
   const items: SavedItem[] = useAppSelector(
     state => state[SEGMENTS[segment].slice].items,
@@ -52,12 +54,16 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
     },
   };
 
+  function savedOn(time: string): string {
+    const moment = Date.parse(time);
+    return Number.isNaN(moment)
+      ? ''
+      : t('saved.savedOn', {date: koreanDate(moment)});
+  }
   const regionRow = (region: SavedRegion): ReactElement => (
     <DeletableCard
       title={region.label}
-      detail={t('saved.savedOn', {
-        date: koreanDate(new Date(region.createdAt)),
-      })}
+      detail={savedOn(region.createdAt)}
       onPress={() =>
         navigation.navigate('Report', {
           dongCode: region.dongCode,
@@ -70,9 +76,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
   const calculationRow = (record: CalcRecord): ReactElement => (
     <DeletableCard
       title={record.label}
-      detail={t('saved.savedOn', {
-        date: koreanDate(new Date(record.updatedAt)),
-      })}
+      detail={`${summarize(record)}\n${savedOn(record.updatedAt)}`}
       onPress={() =>
         navigation.navigate(
           record.kind === 'pay' ? 'PayCalculator' : 'VatSimulator',

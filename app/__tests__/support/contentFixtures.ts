@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 export const tip = (id: string, title: string, cardCount = 4) => ({
   id,
   title,
@@ -33,8 +31,21 @@ export const content = () => ({
   ],
 });
 
-export const storedText = async (slice: string) =>
-  AsyncStorage.getItem(`records:${slice}`);
+/** A slice of records as the phone stores it. */
+export const recordEntry = (items: unknown[], version = 1) => ({
+  items,
+  _persist: {version, rehydrated: true},
+});
 
-export const storedItems = async (slice: string) =>
-  JSON.parse(await storedText(slice)).items;
+/** A time that many minutes back, so that a list built by index is in order. */
+export const minutesAgo = (minutes: number) =>
+  new Date(Date.UTC(2026, 11, 1, 3) - minutes * 60_000).toISOString();
+
+export const savedRegion = (label: string, age = 0) => ({
+  id: label,
+  createdAt: minutesAgo(age),
+  sidoCode: '90',
+  sigunguCode: '90110',
+  dongCode: String(90110510 + age),
+  label,
+});
