@@ -33,3 +33,38 @@ test('with the backend down, every tab opens over the placeholder', async () => 
     expect(await phone.text('This screen ran into a problem').count()).toBe(0);
   }
 });
+
+test('inner screens have the slot, but for the two calculator forms', async () => {
+  const phone = await product.newPhone();
+  const {page} = phone;
+  async function expectScreen(title, slots) {
+    await page
+      .getByRole('heading', {name: title, exact: true})
+      .first()
+      .waitFor();
+    await expect.poll(() => page.getByTestId('ad-slot').count()).toBe(slots);
+  }
+  async function visit(control, title, slots) {
+    await phone.button(control).first().tap();
+    await expectScreen(title, slots);
+    await phone.back();
+  }
+  for (const field of [/^Province:/, /^District:/, /^Neighbourhood:/]) {
+    await phone.button(field).tap();
+    await page.getByRole('menuitem').first().tap();
+  }
+  await phone.button('Analyze').tap();
+  await expectScreen('Report', 1);
+  await visit('Find rare types', 'Rare Types', 1);
+  await visit('Pick my trade', 'My trade', 1);
+  await phone.button('Compare with other areas').tap();
+  await expectScreen('Compare', 1);
+  await visit('Add an area', 'Add an area', 1);
+  await phone.openTab('Calculators');
+  await visit(/^Pay/, 'Pay Calculator', 0);
+  await visit(/^VAT/, 'VAT Simulator', 0);
+  await phone.openTab('Tips');
+  await visit(/첫 알바/, 'Tip', 1);
+  await phone.openTab('Q&A');
+  await visit(/주휴수당/, 'Q&A', 1);
+});

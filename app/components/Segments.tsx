@@ -50,6 +50,7 @@ const useStyles = themed(colors =>
     group: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
     segment: {
       flexGrow: 1,
+      minWidth: TOUCH_SIZE,
       maxWidth: '100%',
       minHeight: TOUCH_SIZE,
       justifyContent: 'center',

@@ -25,7 +25,7 @@ const light = {
   accent: '#4B4DD6',
   /** Solid grounds, each under `onSolid` text. */
   indigo: '#5D5FEE',
-  purple: '#800080',
+  purple: '#7B35BE',
   red: '#C62828',
   onSolid: '#FFFFFF',
   /** Bars of lesser weight; never text. */
@@ -45,7 +45,6 @@ const dark: Colors = {
   text: '#F1F1F8',
   muted: '#B4B3DD',
   accent: '#ADAEFF',
-  purple: '#962C96',
   error: '#FFB4AB',
   warning: '#FFD399',
   warningFill: '#3D2A10',
