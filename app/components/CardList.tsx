@@ -33,7 +33,6 @@ export function CardList<Item extends {id: string}>({
       testID="card-list"
       {...pageProps}
       contentContainerStyle={[pageProps.contentContainerStyle, styles.list]}
-      keyboardDismissMode="on-drag"
       data={items}
       renderItem={renderItem}
       windowSize={5}

@@ -32,7 +32,8 @@ function Pager({tip: {title, cards}}: {tip: TipCard}): ReactElement {
   const [scrolledTo, setScrolledTo] = useState(0);
   const index = Math.max(0, Math.min(scrolledTo, cards.length - 1));
   // The picture leaves room for the start of the text on a short screen.
-  const pictureShare = useLargeText() || height < 700 ? 0.28 : 0.42;
+  const largeText = useLargeText();
+  const pictureShare = largeText || height < 700 ? 0.25 : 0.42;
   const pictureSize = Math.min(width - 2 * space.md, height * pictureShare);
 
   function turnTo(next: number): void {
@@ -65,7 +66,9 @@ function Pager({tip: {title, cards}}: {tip: TipCard}): ReactElement {
         }
         renderItem={({item, index: page}) => (
           <Page aria-hidden={page !== index} style={{width}}>
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant={largeText ? 'smallStrong' : 'heading'}>
               {title}
             </AppText>
             <TipPicture url={item.imageUrl} size={pictureSize} />
