@@ -82,7 +82,8 @@ export function Dropdown<Option extends {code: string; name: string}>({
             anchor={ANCHOR}
             onDismiss={() => setOpen(false)}
             overlayAccessibilityLabel={t('picker.closeMenu')}
-            style={{width}}>
+            style={{width}}
+            contentStyle={[styles.menu, {borderColor: colors.line}]}>
             <ScrollView
               role="menu"
               persistentScrollbar
@@ -122,6 +123,7 @@ const styles = StyleSheet.create({
   },
   disabled: {opacity: 0.5},
   item: {paddingLeft: space.md},
+  menu: {borderWidth: 1},
   menuPlace: {position: 'absolute', left: 0, right: 0, bottom: 0},
   anchor: {height: 1},
 });

@@ -13,6 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {districtPathOf, type Place} from '../models/Place';
 import type {ScreenParams} from '../models/Routes';
+import {useResource} from '../redux/useResource';
 import {
   expectedFigure,
   shareText,
@@ -108,6 +109,8 @@ interface Props {
 export function TradeSection({report, trade}: Props): ReactElement {
   const {t} = useTranslation('market');
   const styles = useStyles();
+  // Fetched now, so that a trade can be picked offline later.
+  useResource('categories');
   if (!trade) {
     return (
       <ReportSection title={t('trade.title')}>

@@ -10,7 +10,6 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
-import {Callout} from '../components/Callout';
 import {FigureRow} from '../components/FigureRow';
 import {
   FreshnessNotice,
@@ -112,10 +111,17 @@ export function RareTypesScreen({
                 value={view}
                 onChange={setView}
               />
-              <Callout
-                text={`${t(`rare.explained.${view}`)} ${t('rare.caution')}`}
-                title={t('types', {count: matches.size})}
-              />
+              <View aria-live="polite">
+                <AppText variant="heading">
+                  {t('types', {count: matches.size})}
+                </AppText>
+                <AppText variant="small" color="muted">
+                  {t(`rare.explained.${view}`)}
+                </AppText>
+                <AppText variant="smallStrong" color="muted">
+                  {t('rare.caution')}
+                </AppText>
+              </View>
             </>
           )}
         </View>

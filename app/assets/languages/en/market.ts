@@ -42,7 +42,7 @@ export const market = {
   picker: {
     title: 'Where are you thinking of opening?',
     guide: 'Pick a neighbourhood to see its stores and rare types.',
-    search: 'Search by neighbourhood',
+    search: 'Search areas',
     province: 'Province',
     district: 'District',
     dong: 'Neighbourhood',
@@ -100,7 +100,7 @@ export const market = {
     showAll: 'Show all {{dongs}} neighbourhoods',
     showFewer: 'Show fewer',
     thisArea: 'This area',
-    search: 'Search business types',
+    search: 'Search types',
     noMatch: 'No business type matches',
     noMatchHint: 'Try a shorter or more general word.',
   },

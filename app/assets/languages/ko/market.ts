@@ -44,7 +44,7 @@ export const market: typeof english = {
   picker: {
     title: '어느 동네가 궁금하세요?',
     guide: '동네를 고르면 점포 현황과 희소 업종을 보여 드려요.',
-    search: '동네 이름으로 검색',
+    search: '동네 이름 검색',
     province: '시·도',
     district: '시·군·구',
     dong: '읍·면·동',
