@@ -60,10 +60,10 @@ export function CalculatorPage({
         <AppText
           testID="bottomLine"
           aria-live="polite"
-          variant={calculation ? 'heading' : 'small'}
+          variant={calculation ? 'strong' : 'body'}
           color={calculation ? 'accent' : 'muted'}
-          maxFontSizeMultiplier={1.3}
-          style={styles.centred}>
+          allowFontScaling={false}
+          style={styles.line}>
           {calculation ? summarize(calculation) : waiting}
         </AppText>
       </TouchableRipple>
@@ -83,6 +83,7 @@ const useStyles = themed(colors =>
       borderColor: colors.line,
       backgroundColor: colors.fill,
     },
-    centred: {textAlign: 'center'},
+    // It repeats the working, so at large text it leaves the room to the fields.
+    line: {fontSize: 18, lineHeight: 24, textAlign: 'center'},
   }),
 );

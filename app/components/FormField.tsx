@@ -1,5 +1,5 @@
 import {readWon, regroupEdit, spokenWon, type Selection} from '@sba/core';
-import {useRef, useState, type ReactElement} from 'react';
+import {memo, useRef, useState, type ReactElement} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
@@ -32,7 +32,7 @@ interface Props {
 const MAX_LENGTH = 60;
 
 /** One text field of the calculator form above it. */
-export function FormField({
+export const FormField = memo(function Field({
   name,
   kind,
   label,
@@ -99,7 +99,7 @@ export function FormField({
       />
     </FilledField>
   );
-}
+});
 
 const useStyles = themed(colors =>
   StyleSheet.create({

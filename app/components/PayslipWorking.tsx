@@ -5,7 +5,7 @@ import {
   type PayDifference,
   type RatesConfig,
 } from '@sba/core';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PayCalculation} from '../models/CalcRecord';
 import {INSURANCE_RATES} from './PayWorking';
@@ -54,7 +54,7 @@ function Difference({
 }
 
 /** Where a real payslip differs for these inputs, and what the employer pays. */
-export function PayslipWorking({
+export const PayslipWorking = memo(function Payslip({
   inputs,
   result,
   rates,
@@ -88,4 +88,4 @@ export function PayslipWorking({
       {!insured && <ProvisionalNote rates={rates} used={INSURANCE_RATES} />}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {calculatePay, DEDUCTION_MODES, formatWon, koreanYear} from '@sba/core';
-import type {ReactElement} from 'react';
-import {FormProvider, useForm, useWatch} from 'react-hook-form';
+import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
+import {FormProvider, useForm, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CalculatorPage} from '../components/CalculatorPage';
 import {Callout} from '../components/Callout';
@@ -37,6 +37,45 @@ function useYearsOffered(recordYear: number | undefined): number[] {
   return [...new Set([recordYear ?? now, now - 1, now, ...coming])].sort();
 }
 
+interface ChoicesProps {
+  mode: PayFields['deductionMode'];
+  year: number;
+  recordYear?: number;
+}
+
+const Choices = memo(function ModeAndYear({
+  mode,
+  year,
+  recordYear,
+}: ChoicesProps): ReactElement {
+  const {t} = useTranslation('calculators');
+  const {setValue} = useFormContext<PayFields>();
+  const years = useYearsOffered(recordYear);
+  return (
+    <>
+      <ChoiceField
+        label={t('pay.mode')}
+        options={DEDUCTION_MODES.map(value => ({
+          value,
+          label: t(`pay.modes.${value}`),
+        }))}
+        value={mode}
+        onChange={chosen => setValue('deductionMode', chosen)}
+      />
+      <ChoiceField
+        label={t('pay.year')}
+        hint={t('pay.yearHint')}
+        options={years.map(value => ({
+          value,
+          label: t('pay.yearOption', {year: value}),
+        }))}
+        value={year}
+        onChange={chosen => setValue('year', chosen)}
+      />
+    </>
+  );
+});
+
 function PayCalculator({recordId}: {recordId?: string}): ReactElement {
   const {t} = useTranslation('calculators');
   const record = useCalcRecord('pay', recordId);
@@ -47,16 +86,21 @@ function PayCalculator({recordId}: {recordId?: string}): ReactElement {
   });
   const fields = useWatch({control: form.control}) as PayFields;
   const {year} = fields;
-  const years = useYearsOffered(record?.year);
   const {rates, outdated} = useRates(year, record, fields.recalculated);
-  const inputs = payInputsOf(fields);
-  const calculation: PayCalculation | undefined = inputs && {
-    kind: 'pay',
-    year,
-    rates,
-    inputs,
-    result: calculatePay(inputs, rates),
-  };
+  const calculation = useMemo((): PayCalculation | undefined => {
+    const inputs = payInputsOf(fields);
+    return (
+      inputs && {
+        kind: 'pay',
+        year: fields.year,
+        rates,
+        inputs,
+        result: calculatePay(inputs, rates),
+      }
+    );
+  }, [fields, rates]);
+  // The payslip lies below the fold, so a keystroke need not wait for it.
+  const forPayslip = useDeferredValue(calculation);
   const minimum = {year: rates.year, minimum: formatWon(rates.minimumWage)};
 
   return (
@@ -77,7 +121,7 @@ function PayCalculator({recordId}: {recordId?: string}): ReactElement {
           calculation && (
             <>
               <PayWorking {...calculation} />
-              <PayslipWorking {...calculation} />
+              <PayslipWorking {...(forPayslip ?? calculation)} />
             </>
           )
         }>
@@ -109,24 +153,10 @@ function PayCalculator({recordId}: {recordId?: string}): ReactElement {
             text={t('pay.belowMinimumText', minimum)}
           />
         )}
-        <ChoiceField
-          label={t('pay.mode')}
-          options={DEDUCTION_MODES.map(value => ({
-            value,
-            label: t(`pay.modes.${value}`),
-          }))}
-          value={fields.deductionMode}
-          onChange={mode => form.setValue('deductionMode', mode)}
-        />
-        <ChoiceField
-          label={t('pay.year')}
-          hint={t('pay.yearHint')}
-          options={years.map(value => ({
-            value,
-            label: t('pay.yearOption', {year: value}),
-          }))}
-          value={year}
-          onChange={chosen => form.setValue('year', chosen)}
+        <Choices
+          mode={fields.deductionMode}
+          year={year}
+          recordYear={record?.year}
         />
         <RatesNotice
           year={year}
