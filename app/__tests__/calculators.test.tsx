@@ -222,6 +222,17 @@ describe('a saved record', () => {
     ]);
   });
 
+  test('has a label that follows its inputs, unless the user wrote it', async () => {
+    const {records} = await openSaved(vatRecord({label: 'VAT 2026 H2'}));
+    await tap('2027 H1', 'radio');
+    await tap('Save changes');
+    expect(records()).toMatchObject([{label: 'VAT 2027 H1', year: 2027}]);
+    await type('Label (optional)', 'Summer');
+    await tap('2026 H1', 'radio');
+    await tap('Save changes');
+    expect(records()).toMatchObject([{label: 'Summer', year: 2026}]);
+  });
+
   test('can be saved anew if it is deleted while open', async () => {
     const {store, records} = await openSaved(vatRecord());
     await act(async () => store.dispatch(calcRecords.actions.remove('vat-1')));

@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Calculation} from '../models/CalcRecord';
@@ -31,7 +31,7 @@ export function SaveCalculation({
   const {t} = useTranslation('calculators');
   const save = useSave();
   const notify = useNotify();
-  const {getValues, handleSubmit} = useFormContext<RecordFields>();
+  const {getValues, setValue, handleSubmit} = useFormContext<RecordFields>();
   const [editedId, setEditedId] = useState(recordId);
   const edited = useAppSelector(state =>
     state.calcRecords.items.find(item => item.id === editedId),
@@ -40,6 +40,17 @@ export function SaveCalculation({
   const [savedFields, setSavedFields] = useState(fields);
   const lastAdded = useRef<{fields: string; record: LocalRecord}>(undefined);
   const label = getValues('label').trim();
+
+  // A label that the app made up names the inputs, so it must follow them.
+  const madeUp = useRef(defaultLabel);
+  useEffect(() => {
+    if (defaultLabel && defaultLabel !== madeUp.current) {
+      if (madeUp.current && getValues('label') === madeUp.current) {
+        setValue('label', '');
+      }
+      madeUp.current = defaultLabel;
+    }
+  }, [defaultLabel, getValues, setValue]);
 
   async function put({id, createdAt}: LocalRecord): Promise<void> {
     if (!calculation) {

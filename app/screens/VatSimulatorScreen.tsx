@@ -6,8 +6,8 @@ import {
   shiftFiling,
   type Filing,
 } from '@sba/core';
-import type {ReactElement} from 'react';
-import {FormProvider, useForm, useWatch} from 'react-hook-form';
+import {memo, type ReactElement} from 'react';
+import {FormProvider, useForm, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CalculatorPage} from '../components/CalculatorPage';
 import {Callout} from '../components/Callout';
@@ -46,6 +46,33 @@ function filingsOffered(record: VatRecord | undefined): Filing[] {
 const isSame = (a: Filing, b: Filing): boolean =>
   a.year === b.year && a.period === b.period;
 
+const PeriodChoice = memo(function Choice({
+  year,
+  period,
+  record,
+}: Filing & {record?: VatRecord}): ReactElement {
+  const {t} = useTranslation('calculators');
+  const {setValue} = useFormContext<VatFields>();
+  const filings = filingsOffered(record);
+  const chosen = {year, period};
+  return (
+    <ChoiceField
+      label={t('vat.period')}
+      hint={t(`vat.due${period}`, {date: filingDueDate(chosen)})}
+      options={filings.map((filing, value) => ({
+        value,
+        label: t(`vat.${filing.period}`, {year: filing.year}),
+      }))}
+      value={filings.findIndex(filing => isSame(filing, chosen))}
+      onChange={index => {
+        const filing = filings[index] ?? chosen;
+        setValue('year', filing.year);
+        setValue('period', filing.period);
+      }}
+    />
+  );
+});
+
 function VatSimulator({recordId}: {recordId?: string}): ReactElement {
   const {t} = useTranslation('calculators');
   const record = useCalcRecord('vat', recordId);
@@ -56,7 +83,6 @@ function VatSimulator({recordId}: {recordId?: string}): ReactElement {
   });
   const fields = useWatch({control: form.control}) as VatFields;
   const {year, period} = fields;
-  const filings = filingsOffered(record);
   const {rates, outdated} = useRates(year, record, fields.recalculated);
   const inputs = vatInputsOf(fields);
   const calculation: VatCalculation | undefined = inputs && {
@@ -66,8 +92,6 @@ function VatSimulator({recordId}: {recordId?: string}): ReactElement {
     inputs,
     result: calculateVat(inputs),
   };
-  const nameOf = (filing: Filing): string =>
-    t(`vat.${filing.period}`, {year: filing.year});
 
   return (
     <FormProvider {...form}>
@@ -76,7 +100,9 @@ function VatSimulator({recordId}: {recordId?: string}): ReactElement {
         waiting={t('vat.waiting')}
         recordId={recordId}
         calculation={calculation}
-        defaultLabel={t('vat.defaultLabel', {filing: nameOf(fields)})}
+        defaultLabel={t('vat.defaultLabel', {
+          filing: t(`vat.${period}`, {year}),
+        })}
         working={
           <>
             {calculation && <VatWorking {...calculation} />}
@@ -105,20 +131,7 @@ function VatSimulator({recordId}: {recordId?: string}): ReactElement {
           label={t('vat.purchases')}
           hint={t('vat.purchasesHint')}
         />
-        <ChoiceField
-          label={t('vat.period')}
-          hint={t(`vat.due${period}`, {date: filingDueDate(fields)})}
-          options={filings.map((filing, value) => ({
-            value,
-            label: nameOf(filing),
-          }))}
-          value={filings.findIndex(filing => isSame(filing, fields))}
-          onChange={index => {
-            const filing = filings[index] ?? fields;
-            form.setValue('year', filing.year);
-            form.setValue('period', filing.period);
-          }}
-        />
+        <PeriodChoice year={year} period={period} record={record} />
         <FormField
           name="cardSales"
           kind="money"
