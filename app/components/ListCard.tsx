@@ -61,8 +61,7 @@ export function ListCard({
 }
 
 export const cardShape = {
-  borderTopLeftRadius: 0,
-  borderBottomLeftRadius: 0,
+  borderRadius: 0,
   borderTopRightRadius: radius,
   borderBottomRightRadius: radius,
 };
