@@ -13,6 +13,10 @@ interface Props<Item> {
   source?: {loading: boolean; reload: () => void};
 }
 
+// Rows are not drawn again while `renderItem` stays the same.
+// FlatList's types lack the prop.
+const KEEP_ROWS = {strictMode: true};
+
 /** A screen's long list of ListCards. */
 export function CardList<Item extends {id: string}>({
   items,
@@ -35,6 +39,9 @@ export function CardList<Item extends {id: string}>({
       contentContainerStyle={[pageProps.contentContainerStyle, styles.list]}
       data={items}
       renderItem={renderItem}
+      {...KEEP_ROWS}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null

@@ -1,6 +1,18 @@
-import {filterQa, QA_CATEGORIES, type QaCategory} from '@sba/core';
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {
+  filterQa,
+  QA_CATEGORIES,
+  type QaCategory,
+  type QaEntry,
+} from '@sba/core';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ListRenderItem} from 'react-native';
 import {ContentList} from '../components/ContentList';
 import {ListCard} from '../components/ListCard';
 import {SearchField} from '../components/SearchField';
@@ -20,6 +32,17 @@ export function QaListScreen({
   const matches = useMemo(
     () => filterQa(entries.data ?? [], {category, q}),
     [entries.data, category, q],
+  );
+
+  const renderRow: ListRenderItem<QaEntry> = useCallback(
+    ({item}) => (
+      <ListCard
+        title={item.question}
+        detail={t(`qa.categories.${item.category}`)}
+        onPress={() => navigation.navigate('QaDetail', {qaId: item.id})}
+      />
+    ),
+    [navigation, t],
   );
 
   function showAll(): void {
@@ -49,13 +72,7 @@ export function QaListScreen({
           />
         </>
       }
-      renderItem={({item}) => (
-        <ListCard
-          title={item.question}
-          detail={t(`qa.categories.${item.category}`)}
-          onPress={() => navigation.navigate('QaDetail', {qaId: item.id})}
-        />
-      )}
+      renderItem={renderRow}
       empty={
         entries.data?.length ? (
           <StateMessage

@@ -1,14 +1,16 @@
 import {koreanDate} from '@sba/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Callout} from '../components/Callout';
 import {CardList} from '../components/CardList';
 import {DeletableCard} from '../components/DeletableCard';
 import type {IconName} from '../components/Icon';
+import {pageProps} from '../components/Page';
 import {Segments} from '../components/Segments';
 import {StateMessage} from '../components/StateMessage';
+import {useLargeText} from '../components/theme';
 import {useCalcSummary} from '../components/useCalcSummary';
 import type {Bookmark, BookmarkType} from '../models/Bookmark';
 import type {CalcRecord} from '../models/CalcRecord';
@@ -34,6 +36,8 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
   const {records} = useServices();
   const deleteRecord = useDelete();
   const summarize = useCalcSummary();
+  // Large segments scroll away with the rows, to leave them room.
+  const largeText = useLargeText();
   const [segment, setSegment] = useState<Segment>('regions');
   const items: SavedItem[] = useAppSelector(
     state => state[SEGMENTS[segment].slice].items,
@@ -101,48 +105,60 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
     />
   );
 
-  return (
-    <CardList
-      items={items}
-      source={
-        segment === 'bookmarks' && items.length > 0 ? bookmarked : undefined
-      }
-      header={
-        <>
-          <Segments
-            label={t('saved.kind')}
-            options={(Object.keys(SEGMENTS) as Segment[]).map(value => ({
-              value,
-              label: t(`saved.segments.${value}`),
-            }))}
-            value={segment}
-            onChange={setSegment}
-          />
-          {!records.openedWhole && (
-            <Callout tone="warning" text={t('common:storage.readFailed')} />
-          )}
-          {items.length > 0 && (
-            <AppText variant="small" color="muted" style={styles.hint}>
-              {t('saved.swipeHint')}
-            </AppText>
-          )}
-        </>
-      }
-      renderItem={({item}) => {
-        if ('targetType' in item) {
-          return bookmarkRow(item);
-        }
-        return 'kind' in item ? calculationRow(item) : regionRow(item);
-      }}
-      empty={
-        <StateMessage
-          icon={SEGMENTS[segment].icon}
-          title={t('saved.empty')}
-          hint={t(`saved.emptyHints.${segment}`)}
-        />
-      }
+  const segments = (
+    <Segments
+      label={t('saved.kind')}
+      options={(Object.keys(SEGMENTS) as Segment[]).map(value => ({
+        value,
+        label: t(`saved.segments.${value}`),
+      }))}
+      value={segment}
+      onChange={setSegment}
     />
+  );
+
+  return (
+    <>
+      {!largeText && <View style={styles.segments}>{segments}</View>}
+      <CardList
+        // A list that is kept would draw as many rows as the last segment had.
+        key={largeText ? '' : segment}
+        items={items}
+        source={
+          segment === 'bookmarks' && items.length > 0 ? bookmarked : undefined
+        }
+        header={
+          <>
+            {largeText && segments}
+            {!records.openedWhole && (
+              <Callout tone="warning" text={t('common:storage.readFailed')} />
+            )}
+            {items.length > 0 && (
+              <AppText variant="small" color="muted" style={styles.hint}>
+                {t('saved.swipeHint')}
+              </AppText>
+            )}
+          </>
+        }
+        renderItem={({item}) => {
+          if ('targetType' in item) {
+            return bookmarkRow(item);
+          }
+          return 'kind' in item ? calculationRow(item) : regionRow(item);
+        }}
+        empty={
+          <StateMessage
+            icon={SEGMENTS[segment].icon}
+            title={t('saved.empty')}
+            hint={t(`saved.emptyHints.${segment}`)}
+          />
+        }
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({hint: {textAlign: 'right'}});
+const styles = StyleSheet.create({
+  segments: {...pageProps.contentContainerStyle, flexGrow: 0, paddingBottom: 0},
+  hint: {textAlign: 'right'},
+});
