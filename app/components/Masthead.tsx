@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {monthText} from '../services/marketWording';
@@ -10,7 +10,7 @@ interface Props {
   dataDate: string | undefined;
 }
 
-export function Masthead({path, dataDate}: Props): ReactElement {
+export const Masthead = memo(({path, dataDate}: Props): ReactElement => {
   const {t} = useTranslation('market');
   const styles = useStyles();
   return (
@@ -30,7 +30,7 @@ export function Masthead({path, dataDate}: Props): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = themed(colors =>
   StyleSheet.create({

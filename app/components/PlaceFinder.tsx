@@ -1,4 +1,10 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Place} from '../models/Place';
@@ -36,6 +42,14 @@ function Matches({
   if (data && data !== shown) {
     setShown(data);
   }
+  const places = useMemo(
+    () =>
+      (shown ?? []).map(({code, name, path}) => ({
+        dongCode: code,
+        label: path ?? name,
+      })),
+    [shown],
+  );
 
   if (!data && failure && !loading) {
     return <LoadFailed hint={t('picker.searchFailedHint')} onRetry={reload} />;
@@ -52,15 +66,7 @@ function Matches({
       />
     );
   }
-  return (
-    <PlaceList
-      places={shown.map(({code, name, path}) => ({
-        dongCode: code,
-        label: path ?? name,
-      }))}
-      onPick={onPick}
-    />
-  );
+  return <PlaceList places={places} onPick={onPick} />;
 }
 
 /** A search by dong name, over the other ways to pick a neighbourhood. */

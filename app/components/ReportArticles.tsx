@@ -3,11 +3,12 @@ import {
   rankTypes,
   topSectors,
   unusuallyMany,
+  type Category,
   type DistrictContext,
   type MarketSnapshot,
   type Sector,
 } from '@sba/core';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   briefFacts,
@@ -22,6 +23,7 @@ import {Bar} from './Bar';
 import {FigureRow} from './FigureRow';
 import {ListCard} from './ListCard';
 import {ReportSection} from './ReportSection';
+import {TradeSection} from './TradeSection';
 
 const LISTED_TYPES = 5;
 
@@ -29,7 +31,7 @@ interface Props {
   snapshot: MarketSnapshot;
 }
 
-export function TopSectors({snapshot}: Props): ReactElement {
+export const TopSectors = memo(({snapshot}: Props): ReactElement => {
   const {t} = useTranslation('market');
   const {top, tied} = topSectors(snapshot.sectors);
   const names = tied.map(sector => sector.name).join(', ');
@@ -52,9 +54,9 @@ export function TopSectors({snapshot}: Props): ReactElement {
       ))}
     </ReportSection>
   );
-}
+});
 
-export function Brief({report}: {report: Report}): ReactElement {
+function Brief({report}: {report: Report}): ReactElement {
   const {t} = useTranslation('market');
   return (
     <ReportSection title={t('report.brief')}>
@@ -68,7 +70,7 @@ export function Brief({report}: {report: Report}): ReactElement {
   );
 }
 
-export function UnusuallyMany({
+function UnusuallyMany({
   context,
 }: {
   context: DistrictContext;
@@ -96,7 +98,7 @@ export function UnusuallyMany({
   );
 }
 
-export function NumerousTypes({snapshot}: Props): ReactElement {
+function NumerousTypes({snapshot}: Props): ReactElement {
   const {t} = useTranslation('market');
   const types = rankTypes(snapshot).slice(0, LISTED_TYPES);
   const most = Math.max(...types.map(type => type.count));
@@ -139,7 +141,7 @@ function SectorCard({
   );
 }
 
-export function AllSectors({snapshot}: Props): ReactElement {
+function AllSectors({snapshot}: Props): ReactElement {
   const {t} = useTranslation('market');
   return (
     <ReportSection title={t('report.sectors')}>
@@ -150,3 +152,16 @@ export function AllSectors({snapshot}: Props): ReactElement {
     </ReportSection>
   );
 }
+
+/** The newsletter under the top sectors. */
+export const Articles = memo(
+  ({trade, ...report}: Report & {trade: Category | null}): ReactElement => (
+    <>
+      <Brief report={report} />
+      <TradeSection report={report} trade={trade} />
+      {report.context && <UnusuallyMany context={report.context} />}
+      <NumerousTypes snapshot={report.snapshot} />
+      <AllSectors snapshot={report.snapshot} />
+    </>
+  ),
+);

@@ -4,7 +4,7 @@ import {
   type DistrictContext,
   type MarketSnapshot,
 } from '@sba/core';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useResource, type ResourceState} from './useResource';
 
 export interface MarketState extends ResourceState<MarketSnapshot> {
@@ -16,10 +16,11 @@ export interface MarketState extends ResourceState<MarketSnapshot> {
 export function useMarket(dongCode: string | null): MarketState {
   const report = useResource('market', dongCode);
   const snapshot = report.data;
-  const {data: district} = useResource(
-    'district',
+  // Deferred, so that reading the district never holds up the report's paint.
+  const districtCode = useDeferredValue(
     snapshot?.totalStores ? districtCodeOf(snapshot.dongCode) : null,
   );
+  const {data: district} = useResource('district', districtCode);
   const context = useMemo(
     () => (snapshot && district ? districtContext(snapshot, district) : null),
     [snapshot, district],

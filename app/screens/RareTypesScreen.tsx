@@ -77,7 +77,9 @@ export function RareTypesScreen({
     <FlatList
       {...pageProps}
       data={rows}
-      windowSize={5}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       keyExtractor={row => ('types' in row ? row.name : row.subCode)}
       renderItem={({item}) =>
         'types' in item ? (

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../components/AppText';
@@ -10,14 +10,12 @@ import {RegionForm} from '../components/RegionForm';
 import {useHeaderActions} from '../components/useHeaderActions';
 import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
-import {useAppDispatch, useAppSelector} from '../redux/hooks';
-import {marketChoices} from '../redux/slices/marketChoices';
+import {useAppSelector} from '../redux/hooks';
 
 export function RegionPickerScreen({
   navigation,
 }: ScreenProps<'RegionPicker'>): ReactElement {
   const {t} = useTranslation('market');
-  const dispatch = useAppDispatch();
   const recent = useAppSelector(state => state.marketChoices.recent);
   useHeaderActions(
     <>
@@ -34,10 +32,10 @@ export function RegionPickerScreen({
     </>,
   );
 
-  function open(place: Place): void {
-    dispatch(marketChoices.actions.visit(place));
-    navigation.navigate('Report', place);
-  }
+  const open = useCallback(
+    (place: Place) => navigation.navigate('Report', place),
+    [navigation],
+  );
   return (
     <Page>
       <View>

@@ -1,5 +1,5 @@
 import {groupDigits, MAX_COMPARED} from '@sba/core';
-import {useDeferredValue, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../components/ActionButton';
 import {IconAction} from '../components/IconAction';
@@ -11,23 +11,16 @@ import {
 import {Masthead} from '../components/Masthead';
 import {useNotify} from '../components/Notices';
 import {Page} from '../components/Page';
-import {
-  AllSectors,
-  Brief,
-  NumerousTypes,
-  TopSectors,
-  UnusuallyMany,
-} from '../components/ReportArticles';
+import {Articles, TopSectors} from '../components/ReportArticles';
 import {ReportSection} from '../components/ReportSection';
 import {ShareAction} from '../components/ShareAction';
 import {StateMessage} from '../components/StateMessage';
 import {TotalPill} from '../components/TotalPill';
-import {TradeSection} from '../components/TradeSection';
 import {useHeaderActions} from '../components/useHeaderActions';
 import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
 import {newSavedRegion} from '../models/SavedRegion';
-import {useAppSelector} from '../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../redux/hooks';
 import {marketChoices} from '../redux/slices/marketChoices';
 import {savedRegions} from '../redux/slices/savedRegions';
 import {useMarket} from '../redux/useMarket';
@@ -65,20 +58,37 @@ export function ReportScreen({
   const {t} = useTranslation('market');
   const save = useSave();
   const notify = useNotify();
-  const place = {dongCode: route.params.dongCode, label: route.params.label};
+  const place = route.params;
   const trade = useAppSelector(state => state.marketChoices.trade);
   const compared = useAppSelector(state => state.marketChoices.compared);
   const market = useMarket(place.dongCode);
   const {data: snapshot, context} = market;
-  const report = snapshot && {place, snapshot, context};
-  // The articles below the first screenful are drawn just after it.
-  const showsArticles = useDeferredValue(!!snapshot, false);
-  useHeaderActions(
-    <>
-      {report && <ShareAction text={() => reportText(t, report, trade)} />}
-      <SaveToggle place={place} />
-    </>,
+  // Articles and header icons are drawn just after the figures on top.
+  const report = useDeferredValue(
+    useMemo(
+      () => (snapshot ? {place, snapshot, context} : null),
+      [place, snapshot, context],
+    ),
+    null,
   );
+  useHeaderActions(
+    useMemo(
+      () => (
+        <>
+          {report && <ShareAction text={() => reportText(t, report, trade)} />}
+          <SaveToggle place={place} />
+        </>
+      ),
+      [t, place, report, trade],
+    ),
+  );
+  const dispatch = useAppDispatch();
+  const isShown = report !== null;
+  useEffect(() => {
+    if (isShown) {
+      dispatch(marketChoices.actions.visit(place));
+    }
+  }, [dispatch, isShown, place]);
 
   function compare(): void {
     if (
@@ -104,7 +114,7 @@ export function ReportScreen({
           hint={t('state.noStoresHint')}
         />
       )}
-      {report && snapshot.totalStores > 0 && (
+      {snapshot && snapshot.totalStores > 0 && (
         <>
           <TotalPill
             label={t('report.total')}
@@ -122,15 +132,7 @@ export function ReportScreen({
             label={t('report.compare')}
             onPress={compare}
           />
-          <Brief report={report} />
-          {showsArticles && (
-            <>
-              <TradeSection report={report} trade={trade} />
-              {context && <UnusuallyMany context={context} />}
-              <NumerousTypes snapshot={snapshot} />
-              <AllSectors snapshot={snapshot} />
-            </>
-          )}
+          {report && <Articles {...report} trade={trade} />}
         </>
       )}
       {snapshot && <ReportSection note={sourceText(t, [snapshot])} />}

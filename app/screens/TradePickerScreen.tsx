@@ -54,6 +54,8 @@ export function TradePickerScreen({
     <FlatList
       {...pageProps}
       data={search(query)}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
       windowSize={3}
       keyExtractor={type => type.subCode}
       renderItem={({item}) => <TradeRow type={item} onChoose={choose} />}

@@ -9,6 +9,7 @@ import {
   type MarketSnapshot,
 } from '@sba/core';
 import type {TFunction} from 'i18next';
+import type {market} from '../assets/languages/en/market';
 import {districtPathOf, dongNameOf, type Place} from '../models/Place';
 
 export type MarketT = TFunction<'market'>;
@@ -20,10 +21,10 @@ export interface Report {
 }
 
 export function monthText(t: MarketT, dataDate: string): string {
-  const months = t('months', {returnObjects: true});
+  const month = `m${dataDate.slice(5, 7)}` as keyof typeof market.months;
   return t('month', {
     year: dataDate.slice(0, 4),
-    month: months[Number(dataDate.slice(5, 7)) - 1],
+    month: t(`months.${month}`),
   });
 }
 
