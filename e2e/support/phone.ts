@@ -92,6 +92,8 @@ export async function openPhone(
           touchPoints: [{x: x + (distance * step) / steps, y}],
         });
       }
+      // Chromium spends a tap on stopping a fling; a finger at rest starts none.
+      await page.waitForTimeout(200);
       await devtools.send('Input.dispatchTouchEvent', {
         type: 'touchEnd',
         touchPoints: [],
