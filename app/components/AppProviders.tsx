@@ -1,7 +1,12 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  useColorScheme,
+} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -13,7 +18,7 @@ import type {AppStore} from '../redux/store';
 import {createTranslator, deviceLanguage} from '../services/language';
 import {NoticeProvider} from './Notices';
 import {Spinner} from './StateMessage';
-import {libraryThemes, themed, useScheme} from './theme';
+import {libraryThemes, palettes, SchemeContext} from './theme';
 import {useAppInFront} from './useAppInFront';
 
 interface Props {
@@ -22,8 +27,7 @@ interface Props {
 }
 
 export function AppProviders({appStore, children}: Props): ReactElement {
-  const styles = useStyles();
-  const scheme = useScheme();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [translator] = useState(() => createTranslator(deviceLanguage()));
   const inFront = useAppInFront();
   useEffect(() => {
@@ -32,38 +36,39 @@ export function AppProviders({appStore, children}: Props): ReactElement {
   }, [appStore, inFront]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <StatusBar
-        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      <SafeAreaProvider>
-        <I18nextProvider i18n={translator}>
-          <ServicesContext value={appStore}>
-            <Provider store={appStore.store}>
-              <PaperProvider theme={libraryThemes[scheme].paper}>
-                <PersistGate
-                  persistor={appStore.persistor}
-                  loading={<Spinner />}>
-                  <NoticeProvider>
-                    <KeyboardAvoidingView
-                      behavior="padding"
-                      style={styles.root}>
-                      <NavigationContainer
-                        theme={libraryThemes[scheme].navigation}>
-                        {children}
-                      </NavigationContainer>
-                    </KeyboardAvoidingView>
-                  </NoticeProvider>
-                </PersistGate>
-              </PaperProvider>
-            </Provider>
-          </ServicesContext>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView
+        style={[styles.fill, {backgroundColor: palettes[scheme].background}]}>
+        <StatusBar
+          barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+        />
+        <SafeAreaProvider>
+          <I18nextProvider i18n={translator}>
+            <ServicesContext value={appStore}>
+              <Provider store={appStore.store}>
+                <PaperProvider theme={libraryThemes[scheme].paper}>
+                  <PersistGate
+                    persistor={appStore.persistor}
+                    loading={<Spinner />}>
+                    <NoticeProvider>
+                      <KeyboardAvoidingView
+                        behavior="padding"
+                        style={styles.fill}>
+                        <NavigationContainer
+                          theme={libraryThemes[scheme].navigation}>
+                          {children}
+                        </NavigationContainer>
+                      </KeyboardAvoidingView>
+                    </NoticeProvider>
+                  </PersistGate>
+                </PaperProvider>
+              </Provider>
+            </ServicesContext>
+          </I18nextProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </SchemeContext>
   );
 }
 
-const useStyles = themed(colors =>
-  StyleSheet.create({root: {flex: 1, backgroundColor: colors.background}}),
-);
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {textTypes, useColors, type Colors} from './theme';
+import {textTypes, themed, type Colors} from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof textTypes;
@@ -13,14 +13,21 @@ export function AppText({
   style,
   ...rest
 }: Props): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      style={[styles[variant], {color: colors[color]}, style]}
+      style={[styles[variant], inks[color], style]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create(textTypes);
+const useInks = themed(colors =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, {color}]),
+    ),
+  ),
+);

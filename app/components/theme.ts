@@ -3,7 +3,8 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import {useColorScheme, useWindowDimensions} from 'react-native';
+import {createContext, useContext} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -146,12 +147,11 @@ export const libraryThemes = {
   },
 };
 
-export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** Read from the system once, as each text and icon would otherwise listen to it. */
+export const SchemeContext = createContext<keyof typeof palettes>('light');
 
 export function useColors(): Colors {
-  return palettes[useScheme()];
+  return palettes[useContext(SchemeContext)];
 }
 
 /** Makes a hook that gives a style sheet in the colours of the moment. */
@@ -160,7 +160,7 @@ export function themed<Styles>(
 ): () => Styles {
   const sheets = {light: create(light), dark: create(dark)};
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheets[useContext(SchemeContext)];
   };
 }
 
