@@ -1,28 +1,42 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
-import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {memo, useState, type ReactElement, type ReactNode} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {pageProps} from './Page';
 import {space} from './theme';
 
+/** While it stays the same function, a row is drawn only once. */
+export type RenderRow<Item> = (item: Item) => ReactElement;
+
 interface Props<Item> {
   items: Item[];
-  renderItem: ListRenderItem<Item>;
+  keyOf: (item: Item) => string;
+  renderRow: RenderRow<Item>;
   /** Scrolls with the rows, so that large text leaves them room. */
   header: ReactNode;
-  empty: ReactElement;
+  empty?: ReactElement;
+  footer?: ReactElement;
   /** What a pull reloads. */
   source?: {loading: boolean; reload: () => void};
 }
 
-// Rows are not drawn again while `renderItem` stays the same.
-// FlatList's types lack the prop.
-const KEEP_ROWS = {strictMode: true};
+function PlainRow<Item>({
+  item,
+  render,
+}: {
+  item: Item;
+  render: RenderRow<Item>;
+}): ReactElement {
+  return <View style={styles.row}>{render(item)}</View>;
+}
+const Row = memo(PlainRow) as typeof PlainRow;
 
-/** A screen's long list of ListCards. */
-export function CardList<Item extends {id: string}>({
+/** A screen's long list of ListCards, drawn only near the part in view. */
+export function CardList<Item>({
   items,
-  renderItem,
+  keyOf,
+  renderRow,
   header,
   empty,
+  footer,
   source,
 }: Props<Item>): ReactElement {
   // Only a pull shows the spinner, not the reload on coming into view.
@@ -38,15 +52,16 @@ export function CardList<Item extends {id: string}>({
       {...pageProps}
       contentContainerStyle={[pageProps.contentContainerStyle, styles.list]}
       data={items}
-      renderItem={renderItem}
-      {...KEEP_ROWS}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      keyExtractor={keyOf}
+      renderItem={({item}) => <Row item={item} render={renderRow} />}
+      initialNumToRender={7}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null
       }
       ListEmptyComponent={empty}
+      ListFooterComponent={footer}
       refreshing={pull !== 'none'}
       onRefresh={
         source &&
@@ -60,6 +75,8 @@ export function CardList<Item extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
-  list: {gap: 12},
-  header: {gap: space.sm},
+  // If the edge of FlatList's window falls into a gap, it draws every row.
+  list: {gap: 0},
+  row: {paddingBottom: 12},
+  header: {gap: 12, paddingBottom: space.md},
 });

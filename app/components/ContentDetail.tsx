@@ -103,7 +103,7 @@ export function ContentDetail<Type extends BookmarkType>({
         />
       ) : (
         <AwaitedContent
-          failed={Boolean(single.failure) && !single.loading && !list.loading}
+          failed={single.failed && !list.loading}
           onRetry={single.reload}
         />
       )}

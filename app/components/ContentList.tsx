@@ -1,17 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ListRenderItem} from 'react-native';
 import type {Content} from '../models/Content';
 import type {ResourceState} from '../redux/useResource';
 import {AwaitedContent} from './AwaitedContent';
 import {Callout} from './Callout';
-import {CardList} from './CardList';
+import {CardList, type RenderRow} from './CardList';
 
 interface Props<Item> {
   source: ResourceState<Item[]>;
   /** The rows to show, where they are fewer than the source's. */
   items?: Item[];
-  renderItem: ListRenderItem<Item>;
+  renderRow: RenderRow<Item>;
   controls?: ReactNode;
   empty: ReactElement;
 }
@@ -20,19 +19,20 @@ interface Props<Item> {
 export function ContentList<Item extends Content>({
   source,
   items = source.data ?? [],
-  renderItem,
+  renderRow,
   controls,
   empty,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation('content');
-  const {data, failure, loading, reload} = source;
+  const {data, failure, failed, reload} = source;
   const banner = data && failure && (
     <Callout icon="wifi-off" text={t('offline.showingCopy')} />
   );
   return (
     <CardList
       items={items}
-      renderItem={renderItem}
+      keyOf={item => item.id}
+      renderRow={renderRow}
       source={source}
       header={
         (controls || banner) && (
@@ -42,16 +42,7 @@ export function ContentList<Item extends Content>({
           </>
         )
       }
-      empty={
-        data ? (
-          empty
-        ) : (
-          <AwaitedContent
-            failed={Boolean(failure) && !loading}
-            onRetry={reload}
-          />
-        )
-      }
+      empty={data ? empty : <AwaitedContent failed={failed} onRetry={reload} />}
     />
   );
 }

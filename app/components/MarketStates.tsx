@@ -95,8 +95,8 @@ export function ReportPending({market}: {market: MarketState}): ReactElement {
   const {t} = useTranslation(['market', 'common']);
   const styles = useStyles();
   const pickAgain = usePickAgain();
-  const {failure, loading, progress, reload} = market;
-  if (failure && !loading) {
+  const {failure, failed, progress, reload} = market;
+  if (failed) {
     return failure === 'gone' ? (
       <StateMessage
         icon="map-marker-off-outline"

@@ -1,96 +1,105 @@
-import {
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Place} from '../models/Place';
+import {districtPathOf, dongNameOf, type Place} from '../models/Place';
+import {usePlaceSearch, type PlaceSearch} from '../redux/usePlaceSearch';
 import {useResource} from '../redux/useResource';
+import {AppText} from './AppText';
+import {CardList} from './CardList';
+import {ListCard} from './ListCard';
 import {LoadFailed, SampleNotice} from './MarketStates';
-import {PlaceList} from './PlaceList';
+import {RegionForm} from './RegionForm';
 import {SearchField} from './SearchField';
 import {Spinner, StateMessage} from './StateMessage';
 import {space} from './theme';
 
-const TYPING_PAUSE_MS = 150;
-
 interface Props {
+  intro?: ReactNode;
+  submitLabel: string;
+  /** Offered under the dropdowns; no place may be in two of them. */
+  shortlists: {title: string; places: Place[]}[];
   onPick: (place: Place) => void;
-  /** The other ways to pick, shown while nothing is typed. */
-  children: ReactNode;
 }
 
-function Matches({
-  query,
-  onPick,
-}: {
-  query: string;
-  onPick: Props['onPick'];
-}): ReactElement {
-  const {t} = useTranslation('market');
-  const [asked, setAsked] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setAsked(query), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-  const {data, failure, loading, reload} = useResource('regionSearch', asked);
-  // The last matches stay up until the next arrive, so the list never blinks.
-  const [shown, setShown] = useState(data);
-  if (data && data !== shown) {
-    setShown(data);
-  }
-  const places = useMemo(
-    () =>
-      (shown ?? []).map(({code, name, path}) => ({
-        dongCode: code,
-        label: path ?? name,
-      })),
-    [shown],
-  );
+/** A shortlist's title, or a place. */
+type Row = string | Place;
 
-  if (!data && failure && !loading) {
-    return <LoadFailed hint={t('picker.searchFailedHint')} onRetry={reload} />;
-  }
-  if (!shown) {
-    return <Spinner />;
-  }
-  if (shown.length === 0) {
+function NoMatches({search}: {search: PlaceSearch}): ReactElement {
+  const {t} = useTranslation('market');
+  if (search.failed) {
     return (
-      <StateMessage
-        icon="map-search-outline"
-        title={t('picker.noMatch')}
-        hint={t('picker.noMatchHint')}
-      />
+      <LoadFailed hint={t('picker.searchFailedHint')} onRetry={search.reload} />
     );
   }
-  return <PlaceList places={places} onPick={onPick} />;
+  return search.places ? (
+    <StateMessage
+      icon="map-search-outline"
+      title={t('picker.noMatch')}
+      hint={t('picker.noMatchHint')}
+    />
+  ) : (
+    <Spinner />
+  );
 }
 
-/** A search by dong name, over the other ways to pick a neighbourhood. */
-export function PlaceFinder({onPick, children}: Props): ReactElement {
+/** Every way to pick a neighbourhood: by name, by dropdowns or from a shortlist. */
+export function PlaceFinder({
+  intro,
+  submitLabel,
+  shortlists,
+  onPick,
+}: Props): ReactElement {
   const {t} = useTranslation('market');
   const [typed, setTyped] = useState('');
   const {data: provinces} = useResource('regions');
   const query = typed.trim();
+  const search = usePlaceSearch(query);
+  const rows: Row[] = query
+    ? (search.places ?? [])
+    : shortlists.flatMap(({title, places}) =>
+        places.length > 0 ? [title, ...places] : [],
+      );
+  const renderRow = useCallback(
+    (row: Row) =>
+      typeof row === 'string' ? (
+        <AppText variant="heading" role="heading">
+          {row}
+        </AppText>
+      ) : (
+        <ListCard
+          title={dongNameOf(row)}
+          detail={districtPathOf(row)}
+          onPress={() => onPick({dongCode: row.dongCode, label: row.label})}
+        />
+      ),
+    [onPick],
+  );
   return (
-    <>
-      {provinces?.some(region => region.sample) && <SampleNotice />}
-      <SearchField
-        label={t('picker.search')}
-        value={typed}
-        onChange={setTyped}
-      />
-      {query ? <Matches query={query} onPick={onPick} /> : null}
-      {/* Hidden, not removed, so that a search keeps the dropdowns' choices. */}
-      <View style={query ? styles.hidden : styles.others}>{children}</View>
-    </>
+    <CardList
+      items={rows}
+      keyOf={row => (typeof row === 'string' ? row : row.dongCode)}
+      renderRow={renderRow}
+      header={
+        <>
+          {intro}
+          {provinces?.some(region => region.sample) && <SampleNotice />}
+          <SearchField
+            label={t('picker.search')}
+            value={typed}
+            onChange={setTyped}
+          />
+          {/* Hidden, not removed, so that a search keeps the dropdowns' choices. */}
+          <View style={query ? styles.hidden : styles.form}>
+            <RegionForm submitLabel={submitLabel} onSubmit={onPick} />
+          </View>
+        </>
+      }
+      empty={query ? <NoMatches search={search} /> : undefined}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  others: {gap: space.md},
+  form: {gap: space.md},
   hidden: {display: 'none'},
 });

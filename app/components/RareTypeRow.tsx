@@ -1,5 +1,5 @@
 import type {RareType} from '@sba/core';
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {expectationText, storesText} from '../services/marketWording';
@@ -7,7 +7,8 @@ import {AppText} from './AppText';
 import {FigureRow} from './FigureRow';
 import {ListCard} from './ListCard';
 
-function Row({type}: {type: RareType}): ReactElement {
+/** A business type that opens to its shops, if it has any. */
+export function RareTypeRow({type}: {type: RareType}): ReactElement {
   const {t} = useTranslation('market');
   const [open, setOpen] = useState(false);
   const {subName, count, expected, shops = []} = type;
@@ -44,6 +45,3 @@ function Row({type}: {type: RareType}): ReactElement {
     </ListCard>
   );
 }
-
-/** A business type that opens to its shops, if it has any. */
-export const RareTypeRow = memo(Row);

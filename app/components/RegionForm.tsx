@@ -1,5 +1,5 @@
 import {regionPath, type Region} from '@sba/core';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../models/Place';
 import {useResource} from '../redux/useResource';
@@ -22,8 +22,7 @@ interface LevelProps {
 
 function RegionLevel({level, parentCode, ...choice}: LevelProps): ReactElement {
   const {t} = useTranslation(['market', 'common']);
-  const {data, failure, loading, reload} = useResource('regions', parentCode);
-  const failed = parentCode !== null && !data && !!failure && !loading;
+  const {data, failed, loading, reload} = useResource('regions', parentCode);
   return (
     <>
       <Dropdown
@@ -53,35 +52,37 @@ interface Props {
 }
 
 /** Province, district and dong; a change clears the levels below it. */
-export function RegionForm({submitLabel, onSubmit}: Props): ReactElement {
-  const [chosen, setChosen] = useState<Region[]>([]);
-  const dong = chosen[LEVELS.length - 1];
-  return (
-    <>
-      {LEVELS.map((level, depth) => (
-        <RegionLevel
-          key={level.name}
-          level={level}
-          parentCode={depth === 0 ? '' : (chosen[depth - 1]?.code ?? null)}
-          value={chosen[depth]}
-          onChange={region => {
-            if (region.code !== chosen[depth]?.code) {
-              setChosen([...chosen.slice(0, depth), region]);
-            }
-          }}
+export const RegionForm = memo(
+  ({submitLabel, onSubmit}: Props): ReactElement => {
+    const [chosen, setChosen] = useState<Region[]>([]);
+    const dong = chosen[LEVELS.length - 1];
+    return (
+      <>
+        {LEVELS.map((level, depth) => (
+          <RegionLevel
+            key={level.name}
+            level={level}
+            parentCode={depth === 0 ? '' : (chosen[depth - 1]?.code ?? null)}
+            value={chosen[depth]}
+            onChange={region => {
+              if (region.code !== chosen[depth]?.code) {
+                setChosen([...chosen.slice(0, depth), region]);
+              }
+            }}
+          />
+        ))}
+        <ActionButton
+          label={submitLabel}
+          disabled={!dong}
+          onPress={() =>
+            dong &&
+            onSubmit({
+              dongCode: dong.code,
+              label: regionPath(chosen.map(region => region.name)),
+            })
+          }
         />
-      ))}
-      <ActionButton
-        label={submitLabel}
-        disabled={!dong}
-        onPress={() =>
-          dong &&
-          onSubmit({
-            dongCode: dong.code,
-            label: regionPath(chosen.map(region => region.name)),
-          })
-        }
-      />
-    </>
-  );
-}
+      </>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Searchbar} from 'react-native-paper';
@@ -9,33 +9,28 @@ interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 const MAX_QUERY_LENGTH = 50;
 
-export function SearchField({
-  label,
-  value,
-  onChange,
-  autoFocus,
-}: Props): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Searchbar
-      value={value}
-      onChangeText={onChange}
-      placeholder={label}
-      aria-label={label}
-      searchAccessibilityLabel={t('search')}
-      clearAccessibilityLabel={t('clearSearch')}
-      autoFocus={autoFocus}
-      autoCorrect={false}
-      autoCapitalize="none"
-      maxLength={MAX_QUERY_LENGTH}
-      inputStyle={styles.input}
-    />
-  );
-}
+export const SearchField = memo(
+  ({label, value, onChange}: Props): ReactElement => {
+    const {t} = useTranslation();
+    return (
+      <Searchbar
+        value={value}
+        onChangeText={onChange}
+        placeholder={label}
+        aria-label={label}
+        searchAccessibilityLabel={t('search')}
+        clearAccessibilityLabel={t('clearSearch')}
+        autoCorrect={false}
+        autoCapitalize="none"
+        maxLength={MAX_QUERY_LENGTH}
+        inputStyle={styles.input}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({input: {minHeight: TOUCH_SIZE, minWidth: 0}});

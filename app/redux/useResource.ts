@@ -16,6 +16,8 @@ export interface ResourceState<Data> {
   data: Data | undefined;
   /** Why the last request failed. It stays until one succeeds. */
   failure: Failure | undefined;
+  /** There is nothing to show, and no request under way that might bring it. */
+  failed: boolean;
   loading: boolean;
   /** Set while the server is building it. */
   progress: BuildProgress | undefined;
@@ -53,15 +55,12 @@ export function useResource<Name extends ResourceName>(
   );
   const reload = useCallback(() => ask(true), [ask]);
 
-  return {
-    data: (answer.currentData ?? copy.currentData ?? undefined) as
-      ResourceData<Name> | undefined,
-    // Until the copy is read, a failure would flash an error over good data.
-    failure: copy.isFetching
-      ? undefined
-      : (answer.error as Failure | undefined),
-    loading: answer.isFetching || copy.isFetching,
-    progress,
-    reload,
-  };
+  const data = (answer.currentData ?? copy.currentData ?? undefined) as
+    ResourceData<Name> | undefined;
+  const loading = answer.isFetching || copy.isFetching;
+  // Until the copy is read, a failure would flash an error over good data.
+  const failure =
+    ref && !copy.isFetching ? (answer.error as Failure | undefined) : undefined;
+  const failed = !data && !loading && failure !== undefined;
+  return {data, failure, failed, loading, progress, reload};
 }

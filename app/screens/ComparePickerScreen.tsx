@@ -1,10 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNotify} from '../components/Notices';
-import {Page} from '../components/Page';
 import {PlaceFinder} from '../components/PlaceFinder';
-import {PlaceList} from '../components/PlaceList';
-import {RegionForm} from '../components/RegionForm';
 import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
 import {useAppSelector} from '../redux/hooks';
@@ -32,22 +29,21 @@ export function ComparePickerScreen({
     navigation.goBack();
   }
   return (
-    <Page>
-      <PlaceFinder onPick={add}>
-        <PlaceList
-          title={t('compare.savedRegions')}
-          places={saved.filter(place => !isAmong(compared, place))}
-          onPick={add}
-        />
-        <PlaceList
-          title={t('picker.recent')}
-          places={recent.filter(
-            place => !isAmong([...compared, ...saved], place),
-          )}
-          onPick={add}
-        />
-        <RegionForm submitLabel={t('compare.confirm')} onSubmit={add} />
-      </PlaceFinder>
-    </Page>
+    <PlaceFinder
+      submitLabel={t('compare.confirm')}
+      shortlists={[
+        {
+          title: t('picker.recent'),
+          places: recent.filter(place => !isAmong(compared, place)),
+        },
+        {
+          title: t('compare.savedRegions'),
+          places: saved.filter(
+            place => !isAmong([...compared, ...recent], place),
+          ),
+        },
+      ]}
+      onPick={add}
+    />
   );
 }

@@ -52,13 +52,13 @@ function AreaRow({
   const {t} = useTranslation('market');
   const {t: common} = useTranslation();
   const save = useSave();
-  const {data, failure, loading} = market;
+  const {data, failure, failed} = market;
   function status(): string {
     if (failure === 'gone') {
       return t('state.retired');
     }
     if (!data) {
-      return common(failure && !loading ? 'loadFailed' : 'loading');
+      return common(failed ? 'loadFailed' : 'loading');
     }
     const date = monthText(t, data.dataDate);
     if (failure) {

@@ -12,7 +12,6 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ListRenderItem} from 'react-native';
 import {ContentList} from '../components/ContentList';
 import {ListCard} from '../components/ListCard';
 import {SearchField} from '../components/SearchField';
@@ -34,8 +33,8 @@ export function QaListScreen({
     [entries.data, category, q],
   );
 
-  const renderRow: ListRenderItem<QaEntry> = useCallback(
-    ({item}) => (
+  const renderRow = useCallback(
+    (item: QaEntry) => (
       <ListCard
         title={item.question}
         detail={t(`qa.categories.${item.category}`)}
@@ -72,7 +71,7 @@ export function QaListScreen({
           />
         </>
       }
-      renderItem={renderRow}
+      renderRow={renderRow}
       empty={
         entries.data?.length ? (
           <StateMessage

@@ -5,11 +5,13 @@ import {
   rareTypes,
   tradeSearch,
   type RareType,
+  type SectorGroup,
 } from '@sba/core';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../components/AppText';
+import {CardList} from '../components/CardList';
 import {FigureRow} from '../components/FigureRow';
 import {
   FreshnessNotice,
@@ -17,13 +19,12 @@ import {
   SampleNotice,
 } from '../components/MarketStates';
 import {Masthead} from '../components/Masthead';
-import {Page, pageProps} from '../components/Page';
+import {Page} from '../components/Page';
 import {RareTypeRow} from '../components/RareTypeRow';
 import {ReportSection} from '../components/ReportSection';
 import {SearchField} from '../components/SearchField';
 import {Segments} from '../components/Segments';
 import {StateMessage} from '../components/StateMessage';
-import {space} from '../components/theme';
 import type {ScreenProps} from '../models/Routes';
 import {useMarket} from '../redux/useMarket';
 import {useResource} from '../redux/useResource';
@@ -60,6 +61,19 @@ export function RareTypesScreen({
     return snapshot ? rareTypes(snapshot, context).filter(FILTERS[view]) : [];
   }, [view, snapshot, context, categories]);
   const search = useMemo(() => tradeSearch(types), [types]);
+  const renderRow = useCallback(
+    (row: SectorGroup | RareType) =>
+      'types' in row ? (
+        <FigureRow
+          strong
+          name={row.name}
+          figure={t('types', {count: row.types.length})}
+        />
+      ) : (
+        <RareTypeRow type={row} />
+      ),
+    [t],
+  );
 
   if (!snapshot) {
     return (
@@ -74,26 +88,12 @@ export function RareTypesScreen({
   );
   const hasNone = view === 'all' && types.length === 0;
   return (
-    <FlatList
-      {...pageProps}
-      data={rows}
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
-      windowSize={3}
-      keyExtractor={row => ('types' in row ? row.name : row.subCode)}
-      renderItem={({item}) =>
-        'types' in item ? (
-          <FigureRow
-            strong
-            name={item.name}
-            figure={t('types', {count: item.types.length})}
-          />
-        ) : (
-          <RareTypeRow type={item} />
-        )
-      }
-      ListHeaderComponent={
-        <View style={styles.header}>
+    <CardList
+      items={rows}
+      keyOf={row => ('types' in row ? row.name : row.subCode)}
+      renderRow={renderRow}
+      header={
+        <>
           {snapshot.sample && <SampleNotice />}
           <FreshnessNotice market={market} />
           <Masthead path={route.params.label} dataDate={snapshot.dataDate} />
@@ -126,9 +126,9 @@ export function RareTypesScreen({
               </View>
             </>
           )}
-        </View>
+        </>
       }
-      ListEmptyComponent={
+      empty={
         hasNone ? (
           <StateMessage icon="store-check-outline" title={t('rare.none')} />
         ) : (
@@ -139,7 +139,7 @@ export function RareTypesScreen({
           />
         )
       }
-      ListFooterComponent={
+      footer={
         <ReportSection note={sourceText(t, [snapshot])}>
           {context && (
             <AppText variant="small" color="muted">
@@ -151,5 +151,3 @@ export function RareTypesScreen({
     />
   );
 }
-
-const styles = StyleSheet.create({header: {gap: space.md}});

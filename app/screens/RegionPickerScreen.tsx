@@ -3,10 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {IconAction} from '../components/IconAction';
-import {Page} from '../components/Page';
 import {PlaceFinder} from '../components/PlaceFinder';
-import {PlaceList} from '../components/PlaceList';
-import {RegionForm} from '../components/RegionForm';
 import {useHeaderActions} from '../components/useHeaderActions';
 import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
@@ -37,17 +34,18 @@ export function RegionPickerScreen({
     [navigation],
   );
   return (
-    <Page>
-      <View>
-        <AppText variant="title" role="heading">
-          {t('picker.title')}
-        </AppText>
-        <AppText color="muted">{t('picker.guide')}</AppText>
-      </View>
-      <PlaceFinder onPick={open}>
-        <RegionForm submitLabel={t('picker.analyze')} onSubmit={open} />
-        <PlaceList title={t('picker.recent')} places={recent} onPick={open} />
-      </PlaceFinder>
-    </Page>
+    <PlaceFinder
+      intro={
+        <View>
+          <AppText variant="title" role="heading">
+            {t('picker.title')}
+          </AppText>
+          <AppText color="muted">{t('picker.guide')}</AppText>
+        </View>
+      }
+      submitLabel={t('picker.analyze')}
+      shortlists={[{title: t('picker.recent'), places: recent}]}
+      onPick={open}
+    />
   );
 }

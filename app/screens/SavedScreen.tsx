@@ -140,7 +140,8 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
             )}
           </>
         }
-        renderItem={({item}) => {
+        keyOf={item => item.id}
+        renderRow={item => {
           if ('targetType' in item) {
             return bookmarkRow(item);
           }

@@ -15,7 +15,7 @@ export function TipsScreen({navigation}: ScreenProps<'Tips'>): ReactElement {
   return (
     <ContentList
       source={tips}
-      renderItem={({item}) => (
+      renderRow={item => (
         <ListCard
           title={item.title}
           detail={t('tips.cardCount', {count: item.cards.length})}

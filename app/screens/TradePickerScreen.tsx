@@ -1,30 +1,19 @@
 import {tradeSearch, type Category} from '@sba/core';
-import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View} from 'react-native';
 import {ActionButton} from '../components/ActionButton';
 import {Callout} from '../components/Callout';
+import {CardList} from '../components/CardList';
 import {ListCard} from '../components/ListCard';
 import {LoadFailed} from '../components/MarketStates';
-import {Page, pageProps} from '../components/Page';
+import {Page} from '../components/Page';
 import {SearchField} from '../components/SearchField';
 import {Spinner, StateMessage} from '../components/StateMessage';
-import {space} from '../components/theme';
 import type {ScreenProps} from '../models/Routes';
 import {useAppSelector} from '../redux/hooks';
 import {marketChoices} from '../redux/slices/marketChoices';
 import {useResource} from '../redux/useResource';
 import {useSave} from '../redux/useSave';
-
-const TradeRow = memo(
-  ({type, onChoose}: {type: Category; onChoose: (type: Category) => void}) => (
-    <ListCard
-      title={type.subName}
-      detail={type.mainName}
-      onPress={() => onChoose(type)}
-    />
-  ),
-);
 
 export function TradePickerScreen({
   navigation,
@@ -32,7 +21,7 @@ export function TradePickerScreen({
   const {t} = useTranslation('market');
   const save = useSave();
   const trade = useAppSelector(state => state.marketChoices.trade);
-  const {data, failure, loading, reload} = useResource('categories');
+  const {data, failed, reload} = useResource('categories');
   const [query, setQuery] = useState('');
   const search = useMemo(() => tradeSearch(data ?? []), [data]);
   const choose = useCallback(
@@ -42,25 +31,29 @@ export function TradePickerScreen({
     },
     [save, navigation],
   );
+  const renderRow = useCallback(
+    (type: Category) => (
+      <ListCard
+        title={type.subName}
+        detail={type.mainName}
+        onPress={() => choose(type)}
+      />
+    ),
+    [choose],
+  );
 
   if (!data) {
     return (
-      <Page>
-        {failure && !loading ? <LoadFailed onRetry={reload} /> : <Spinner />}
-      </Page>
+      <Page>{failed ? <LoadFailed onRetry={reload} /> : <Spinner />}</Page>
     );
   }
   return (
-    <FlatList
-      {...pageProps}
-      data={search(query)}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={3}
-      keyExtractor={type => type.subCode}
-      renderItem={({item}) => <TradeRow type={item} onChoose={choose} />}
-      ListHeaderComponent={
-        <View style={styles.header}>
+    <CardList
+      items={search(query)}
+      keyOf={type => type.subCode}
+      renderRow={renderRow}
+      header={
+        <>
           <SearchField
             label={t('trade.search')}
             value={query}
@@ -83,9 +76,9 @@ export function TradePickerScreen({
               )}
             </Callout>
           )}
-        </View>
+        </>
       }
-      ListEmptyComponent={
+      empty={
         <StateMessage
           icon="magnify"
           title={t('trade.noMatch')}
@@ -95,5 +88,3 @@ export function TradePickerScreen({
     />
   );
 }
-
-const styles = StyleSheet.create({header: {gap: space.md}});

@@ -37,10 +37,13 @@ export function isWellUnder({count, expected = 0}: RareType): boolean {
   );
 }
 
+export interface SectorGroup {
+  name: string;
+  types: RareType[];
+}
+
 /** Keeps the order of the types, within and between the groups. */
-export function groupBySector(
-  types: RareType[],
-): {name: string; types: RareType[]}[] {
+export function groupBySector(types: RareType[]): SectorGroup[] {
   return [...new Set(types.map(type => type.mainName))].map(name => ({
     name,
     types: types.filter(type => type.mainName === name),
