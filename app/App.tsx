@@ -19,6 +19,7 @@ import {NoticeBar} from './components/Notices';
 import {stackOptions, tabOptions} from './components/navigationOptions';
 import {TabBarWithAd} from './components/TabBarWithAd';
 import {useColors} from './components/theme';
+import {useTabsDrawnAhead} from './components/useTabsDrawnAhead';
 import type {
   ScreenName,
   ScreenParams,
@@ -69,6 +70,7 @@ const REPORT_SCREENS = [
   'ComparePicker',
 ] as const;
 const CALCULATOR_SCREENS = ['PayCalculator', 'VatSimulator'] as const;
+const LIST_TABS = ['SavedTab', 'QaTab', 'TipsTab'] as const;
 
 /** Each tab's stack, first screen first. Saved opens its items in place. */
 export const TABS: Record<TabName, {icon: IconName; screens: ScreenName[]}> = {
@@ -124,6 +126,7 @@ function TabNavigator({Slot}: {Slot: AdSlot}): ReactElement {
   const {t} = useTranslation();
   const {muted} = useColors();
   useInstallRegistration();
+  useTabsDrawnAhead(LIST_TABS);
   const tabBar = useCallback(
     (bar: BottomTabBarProps) => (
       <TabBarWithAd {...bar} Slot={Slot} adFreeScreens={CALCULATOR_SCREENS} />

@@ -1,12 +1,13 @@
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 import {useRatesRefresh} from '../redux/useRates';
+import {calcSummary} from '../services/calcWording';
 import {AppText} from './AppText';
 import {Page} from './Page';
 import {SaveCalculation, type SaveProps} from './SaveCalculation';
 import {space, themed, TOUCH_SIZE} from './theme';
-import {useCalcSummary} from './useCalcSummary';
 
 interface Props extends SaveProps {
   guide: string;
@@ -30,7 +31,7 @@ export function CalculatorPage({
 }: Props): ReactElement {
   useRatesRefresh();
   const styles = useStyles();
-  const summarize = useCalcSummary();
+  const {t} = useTranslation('calculators');
   const page = useRef<ScrollView>(null);
   const [fieldsHeight, setFieldsHeight] = useState(0);
   const {calculation} = saving;
@@ -64,7 +65,7 @@ export function CalculatorPage({
           color={calculation ? 'accent' : 'muted'}
           allowFontScaling={false}
           style={styles.line}>
-          {calculation ? summarize(calculation) : waiting}
+          {calculation ? calcSummary(t, calculation) : waiting}
         </AppText>
       </TouchableRipple>
     </>

@@ -2,10 +2,10 @@ import {formatRate, formatWon, settleVat} from '@sba/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {VatCalculation} from '../models/CalcRecord';
+import {vatFigure} from '../services/calcWording';
 import {AppText} from './AppText';
 import {ProvisionalNote} from './RatesNotes';
 import {TotalPill} from './TotalPill';
-import {vatFigure} from './useCalcSummary';
 import {Working, WorkingLine} from './Working';
 
 function Settlement({inputs, result, rates}: VatCalculation): ReactElement {

@@ -1,7 +1,7 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {skipToken} from '@reduxjs/toolkit/query';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {copyWithStructuralSharing, skipToken} from '@reduxjs/toolkit/query';
 import type {BuildProgress} from '@sba/core';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   resourceKey,
   resources,
@@ -27,8 +27,8 @@ export interface ResourceState<Data> {
 const {cached, fetched} = resourceQueries.endpoints;
 
 /**
- * Shows the phone's copy at once and asks the server, again whenever the
- * screen or the app comes back into view. A null id asks for nothing.
+ * Shows the phone's copy at once, and asks the server whenever the screen or
+ * the app comes into view. A null id asks for nothing.
  */
 export function useResource<Name extends ResourceName>(
   name: Name,
@@ -37,7 +37,8 @@ export function useResource<Name extends ResourceName>(
   const dispatch = useAppDispatch();
   const ref = useMemo(() => (id === null ? null : {name, id}), [name, id]);
   const copy = cached.useQuery(ref ?? skipToken, {refetchOnFocus: false});
-  const answer = fetched.useQuery(ref ?? skipToken);
+  const [wasInView, setWasInView] = useState(useNavigation().isFocused);
+  const answer = fetched.useQuery((wasInView && ref) || skipToken);
   const progress = useAppSelector(state =>
     ref ? state.buildProgress[resourceKey(ref)] : undefined,
   );
@@ -51,12 +52,22 @@ export function useResource<Name extends ResourceName>(
     [dispatch, ref],
   );
   useFocusEffect(
-    useCallback(() => ask(resources[name].freshSeconds || true), [ask, name]),
+    useCallback(() => {
+      setWasInView(true);
+      ask(resources[name].freshSeconds || true);
+    }, [ask, name]),
   );
   const reload = useCallback(() => ask(true), [ask]);
 
-  const data = (answer.currentData ?? copy.currentData ?? undefined) as
-    ResourceData<Name> | undefined;
+  // What the answer repeats of the copy stays the same object, and is not redrawn.
+  const data = useMemo(
+    () =>
+      copyWithStructuralSharing(
+        copy.currentData,
+        answer.currentData ?? copy.currentData ?? undefined,
+      ) as ResourceData<Name> | undefined,
+    [copy.currentData, answer.currentData],
+  );
   const loading = answer.isFetching || copy.isFetching;
   // Until the copy is read, a failure would flash an error over good data.
   const failure =

@@ -1,26 +1,17 @@
-import {koreanDate} from '@sba/core';
-import {useState, type ReactElement} from 'react';
+import {startTransition, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Callout} from '../components/Callout';
 import {CardList} from '../components/CardList';
-import {DeletableCard} from '../components/DeletableCard';
 import type {IconName} from '../components/Icon';
 import {pageProps} from '../components/Page';
 import {Segments} from '../components/Segments';
 import {StateMessage} from '../components/StateMessage';
 import {useLargeText} from '../components/theme';
-import {useCalcSummary} from '../components/useCalcSummary';
-import type {Bookmark, BookmarkType} from '../models/Bookmark';
-import type {CalcRecord} from '../models/CalcRecord';
-import type {ScreenProps} from '../models/Routes';
-import type {SavedRegion} from '../models/SavedRegion';
+import {useSavedRow, type SavedItem} from '../components/useSavedRow';
+import type {BookmarkType} from '../models/Bookmark';
 import {useAppSelector, useServices} from '../redux/hooks';
-import {bookmarks} from '../redux/slices/bookmarks';
-import {calcRecords} from '../redux/slices/calcRecords';
-import {savedRegions} from '../redux/slices/savedRegions';
-import {useDelete} from '../redux/useDelete';
 import {useResource} from '../redux/useResource';
 
 const SEGMENTS = {
@@ -29,13 +20,11 @@ const SEGMENTS = {
   bookmarks: {slice: 'bookmarks', icon: 'bookmark-outline'},
 } as const satisfies Record<string, {slice: string; icon: IconName}>;
 type Segment = keyof typeof SEGMENTS;
-type SavedItem = SavedRegion | CalcRecord | Bookmark;
 
-export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
+export function SavedScreen(): ReactElement {
   const {t} = useTranslation(['content', 'common']);
   const {records} = useServices();
-  const deleteRecord = useDelete();
-  const summarize = useCalcSummary();
+  const renderRow = useSavedRow();
   // Large segments scroll away with the rows, to leave them room.
   const largeText = useLargeText();
   const [segment, setSegment] = useState<Segment>('regions');
@@ -58,53 +47,6 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
     },
   };
 
-  function savedOn(time: string): string {
-    const moment = Date.parse(time);
-    return Number.isNaN(moment)
-      ? ''
-      : t('saved.savedOn', {date: koreanDate(moment)});
-  }
-  const regionRow = (region: SavedRegion): ReactElement => (
-    <DeletableCard
-      title={region.label}
-      detail={savedOn(region.createdAt)}
-      onPress={() =>
-        navigation.navigate('Report', {
-          dongCode: region.dongCode,
-          label: region.label,
-        })
-      }
-      onDelete={() => deleteRecord(savedRegions.actions, region)}
-    />
-  );
-  const calculationRow = (record: CalcRecord): ReactElement => (
-    <DeletableCard
-      title={record.label}
-      detail={`${summarize(record)}\n${savedOn(record.updatedAt)}`}
-      onPress={() =>
-        navigation.navigate(
-          record.kind === 'pay' ? 'PayCalculator' : 'VatSimulator',
-          {recordId: record.id},
-        )
-      }
-      onDelete={() => deleteRecord(calcRecords.actions, record)}
-    />
-  );
-  const bookmarkRow = (bookmark: Bookmark): ReactElement => (
-    <DeletableCard
-      title={bookmark.title}
-      detail={t(
-        bookmark.gone ? 'gone.title' : `bookmark.kinds.${bookmark.targetType}`,
-      )}
-      onPress={() =>
-        bookmark.targetType === 'tip'
-          ? navigation.navigate('CardViewer', {tipId: bookmark.targetId})
-          : navigation.navigate('QaDetail', {qaId: bookmark.targetId})
-      }
-      onDelete={() => deleteRecord(bookmarks.actions, bookmark)}
-    />
-  );
-
   const segments = (
     <Segments
       label={t('saved.kind')}
@@ -113,7 +55,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
         label: t(`saved.segments.${value}`),
       }))}
       value={segment}
-      onChange={setSegment}
+      onChange={chosen => startTransition(() => setSegment(chosen))}
     />
   );
 
@@ -141,12 +83,7 @@ export function SavedScreen({navigation}: ScreenProps<'Saved'>): ReactElement {
           </>
         }
         keyOf={item => item.id}
-        renderRow={item => {
-          if ('targetType' in item) {
-            return bookmarkRow(item);
-          }
-          return 'kind' in item ? calculationRow(item) : regionRow(item);
-        }}
+        renderRow={renderRow}
         empty={
           <StateMessage
             icon={SEGMENTS[segment].icon}

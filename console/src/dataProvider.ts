@@ -17,7 +17,7 @@ function arrange<Row extends RaRecord>(
 ): {data: Row[]; total: number} {
   const matches = proseMatcher(filter?.q ?? '');
   const kept = rows.filter(row =>
-    matches(SEARCHED_FIELDS.flatMap(field => row[field] ?? []).join('|')),
+    matches(SEARCHED_FIELDS.flatMap(field => row[field] ?? [])),
   );
   if (sort) {
     const direction = sort.order === 'ASC' ? 1 : -1;

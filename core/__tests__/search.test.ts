@@ -19,7 +19,9 @@ test.each([
 });
 
 test('prose needs every word, in any order and spacing', () => {
-  expect(proseMatcher('수당 주휴')('주휴 수당은 언제 주나요')).toBe(true);
-  expect(proseMatcher('주휴수당')('주휴 수당은 언제 주나요')).toBe(true);
-  expect(proseMatcher('주휴 퇴직금')('주휴 수당은 언제 주나요')).toBe(false);
+  expect(proseMatcher('수당 주휴')(['주휴 수당은', '언제 주나요'])).toBe(true);
+  expect(proseMatcher('주휴수당')(['주휴 수당은', '언제 주나요'])).toBe(true);
+  expect(proseMatcher('주휴 퇴직금')(['주휴 수당은', '언제 주나요'])).toBe(
+    false,
+  );
 });

@@ -79,11 +79,11 @@ export function nameMatcher(query: string): (key: SearchKey) => Match | null {
   };
 }
 
-/** Matches prose that holds every word of the query, whatever its spacing. */
-export function proseMatcher(query: string): (prose: string) => boolean {
+/** Matches texts that between them hold every word of the query, whatever the spacing. */
+export function proseMatcher(query: string): (texts: string[]) => boolean {
   const words = query.split(/\s+/).map(compact).filter(Boolean);
-  return prose => {
-    const text = words.length > 0 ? compact(prose) : '';
+  return texts => {
+    const text = words.length > 0 ? compact(texts.join('|')) : '';
     return words.every(word => text.includes(word));
   };
 }

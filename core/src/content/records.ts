@@ -41,6 +41,6 @@ export function filterQa(entries: QaEntry[], filter: QaFilter): QaEntry[] {
   return entries.filter(
     entry =>
       (!filter.category || entry.category === filter.category) &&
-      matches([entry.question, ...entry.lines, entry.cautions].join('|')),
+      matches([entry.question, ...entry.lines, entry.cautions]),
   );
 }
