@@ -21,7 +21,7 @@ async function openSegment(phone: Phone, name: string) {
   await phone.page.getByRole('radio', {name, checked: true}).waitFor();
 }
 
-async function withShifts(count: number) {
+async function withShifts(count: number, height?: number) {
   const items = Array.from({length: count}, (_, age) =>
     payRecord({
       id: `${age}`,
@@ -30,6 +30,7 @@ async function withShifts(count: number) {
     }),
   );
   const phone = await product.newPhone({
+    height,
     storage: {'records:calcRecords': recordEntry(items)},
   });
   await openSegment(phone, 'Calculations');
@@ -88,10 +89,22 @@ test('a short swipe or a slanted scroll neither deletes nor opens a row', async 
     ]);
   }
   await touch('touchEnd', []);
-  const list = phone.page.getByTestId('card-list');
+  const list = phone.page.getByTestId('card-list').filter({visible: true});
   await expect
     .poll(() => list.evaluate(node => node.scrollTop))
     .toBeGreaterThan(100);
   expect(await phone.button('Undo').count()).toBe(0);
   expect(await phone.page.getByLabel('Hourly wage (KRW)').count()).toBe(0);
 });
+
+test.each([800, 844, 870])(
+  'of 1,000 records only those near the view are drawn, %i points high',
+  async height => {
+    const {phone, row, shown} = await withShifts(1000, height);
+    await row(9).waitFor();
+    await phone.page.waitForTimeout(2000);
+    expect((await shown()).length).toBeLessThan(25);
+    await row(9).scrollIntoViewIfNeeded();
+    await row(15).waitFor();
+  },
+);

@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {launch, tap} from './support/launch';
+import {AccessibilityInfo, Animated} from 'react-native';
+import {content} from './support/contentFixtures';
+import {createFakeApi} from './support/fakeApi';
+import {launch, pass, tap} from './support/launch';
 
 test.each([
   ['en', ['Market', 'Calculators', 'Tips', 'Q&A', 'Saved']],
@@ -12,3 +15,35 @@ test.each([
     expect(screen.getByRole('button', {name})).toBeSelected();
   }
 });
+
+test('a tab that is drawn ahead asks for nothing until it is opened', async () => {
+  const {api} = await launch({api: createFakeApi(content())});
+  await pass(2000);
+  expect(screen.queryByLabelText('Search questions')).toBeNull();
+  expect(
+    screen.getByLabelText('Search questions', {includeHiddenElements: true}),
+  ).toBeTruthy();
+  expect(api.getQaList).not.toHaveBeenCalled();
+  await tap('Q&A');
+  expect(await screen.findByText('When is VAT due?')).toBeVisible();
+  expect(api.getQaList).toHaveBeenCalledTimes(1);
+  expect(api.getTips).not.toHaveBeenCalled();
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with reduced motion %s, the tiles turn %i times',
+  async (reduced, turns) => {
+    jest
+      .spyOn(AccessibilityInfo, 'isReduceMotionEnabled')
+      .mockResolvedValue(reduced);
+    await launch();
+    const timing = jest.spyOn(Animated, 'timing');
+    await tap('Calculators');
+    expect(
+      timing.mock.calls.filter(([, {duration}]) => duration === 350),
+    ).toHaveLength(turns);
+  },
+);
