@@ -1,8 +1,13 @@
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
-import {useRatesRefresh} from '../redux/useRates';
 import {calcSummary} from '../services/calcWording';
 import {AppText} from './AppText';
 import {Page} from './Page';
@@ -29,12 +34,13 @@ export function CalculatorPage({
   children,
   ...saving
 }: Props): ReactElement {
-  useRatesRefresh();
   const styles = useStyles();
   const {t} = useTranslation('calculators');
   const page = useRef<ScrollView>(null);
   const [fieldsHeight, setFieldsHeight] = useState(0);
   const {calculation} = saving;
+  // A keystroke changes the strip at once, and the long working just after.
+  const shownWorking = useDeferredValue(working);
 
   function showWorking(): void {
     Keyboard.dismiss();
@@ -50,7 +56,7 @@ export function CalculatorPage({
           <AppText color="muted">{guide}</AppText>
           {children}
         </View>
-        {working}
+        {shownWorking}
         <SaveCalculation {...saving} />
       </Page>
       <TouchableRipple

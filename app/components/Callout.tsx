@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -14,30 +14,32 @@ interface Props {
 }
 
 /** A banner or note inside a page: offline, sample data, a caution. */
-export function Callout({
-  text,
-  title,
-  tone = 'info',
-  icon = tone === 'info' ? 'information-outline' : 'alert-outline',
-  children,
-}: Props): ReactElement {
-  const styles = useStyles();
-  const color = tone === 'info' ? 'muted' : 'warning';
-  return (
-    <View aria-live="polite" style={[styles.callout, styles[tone]]}>
-      <Icon name={icon} color={color} size={22} />
-      <View style={styles.body}>
-        {title ? (
-          <AppText variant="strong" color={color}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText color={color}>{text}</AppText>
-        {children}
+export const Callout = memo(
+  ({
+    text,
+    title,
+    tone = 'info',
+    icon = tone === 'info' ? 'information-outline' : 'alert-outline',
+    children,
+  }: Props): ReactElement => {
+    const styles = useStyles();
+    const color = tone === 'info' ? 'muted' : 'warning';
+    return (
+      <View aria-live="polite" style={[styles.callout, styles[tone]]}>
+        <Icon name={icon} color={color} size={22} />
+        <View style={styles.body}>
+          {title ? (
+            <AppText variant="strong" color={color}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText color={color}>{text}</AppText>
+          {children}
+        </View>
       </View>
-    </View>
-  );
-}
+    );
+  },
+);
 
 const useStyles = themed(colors =>
   StyleSheet.create({

@@ -3,11 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {space} from './theme';
 
+const TONES = {
+  plain: {name: {}, figure: {color: 'muted'}},
+  strong: {
+    name: {variant: 'strong'},
+    figure: {variant: 'strong', color: 'accent'},
+  },
+  amount: {name: {}, figure: {variant: 'strong'}},
+  /** A part of the amount on a later row. */
+  part: {name: {color: 'muted'}, figure: {}},
+} as const;
+
 interface Props {
   name: string;
   figure: string;
-  strong?: boolean;
-  /** A bar under the text. */
+  tone?: keyof typeof TONES;
+  testID?: string;
+  /** A bar or a note under the text. */
   children?: ReactNode;
 }
 
@@ -15,19 +27,17 @@ interface Props {
 export function FigureRow({
   name,
   figure,
-  strong,
+  tone = 'plain',
+  testID,
   children,
 }: Props): ReactElement {
   return (
     <View accessible style={styles.row}>
       <View style={styles.text}>
-        <AppText variant={strong ? 'strong' : 'body'} style={styles.part}>
+        <AppText {...TONES[tone].name} style={styles.name}>
           {name}
         </AppText>
-        <AppText
-          variant={strong ? 'strong' : 'body'}
-          color={strong ? 'accent' : 'muted'}
-          style={styles.part}>
+        <AppText {...TONES[tone].figure} testID={testID} style={styles.figure}>
           {figure}
         </AppText>
       </View>
@@ -38,11 +48,7 @@ export function FigureRow({
 
 const styles = StyleSheet.create({
   row: {gap: space.xs},
-  text: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  part: {flexShrink: 1},
+  text: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+  name: {flexShrink: 1},
+  figure: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });

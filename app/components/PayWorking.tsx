@@ -12,8 +12,9 @@ import {useTranslation} from 'react-i18next';
 import type {PayCalculation} from '../models/CalcRecord';
 import {Callout} from './Callout';
 import {ProvisionalNote} from './RatesNotes';
+import {Section} from './Section';
 import {TotalPill} from './TotalPill';
-import {Working, WorkingLine} from './Working';
+import {WorkingLine} from './WorkingLine';
 
 export const INSURANCE_RATES: RatesConfig['provisional'] = [
   'pensionRate',
@@ -46,7 +47,7 @@ export function PayWorking({
         label={t('pay.net')}
         value={formatWon(result.netPay)}
       />
-      <Working title={t('pay.working', {year: rates.year})}>
+      <Section title={t('pay.working', {year: rates.year})}>
         <WorkingLine
           testID="weeklyHours"
           label={t('pay.weeklyHours')}
@@ -86,7 +87,7 @@ export function PayWorking({
                 })
           }
         />
-      </Working>
+      </Section>
       <ProvisionalNote
         rates={rates}
         used={['minimumWage', ...RATES_USED[deductionMode]]}

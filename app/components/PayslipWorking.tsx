@@ -5,12 +5,14 @@ import {
   type PayDifference,
   type RatesConfig,
 } from '@sba/core';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PayCalculation} from '../models/CalcRecord';
+import {FigureRow} from './FigureRow';
 import {INSURANCE_RATES} from './PayWorking';
 import {ProvisionalNote} from './RatesNotes';
-import {Working, WorkingLine} from './Working';
+import {Section} from './Section';
+import {WorkingLine} from './WorkingLine';
 
 const PREMIUMS = ['pension', 'health', 'care', 'employment'] as const;
 
@@ -34,11 +36,11 @@ function Difference({
     <>
       {item.kind === 'premiums' &&
         PREMIUMS.map(name => (
-          <WorkingLine
-            minor
+          <FigureRow
+            tone="part"
             key={name}
-            label={t(`payslip.${name}`)}
-            value={formatWon(item.premiums[name])}
+            name={t(`payslip.${name}`)}
+            figure={formatWon(item.premiums[name])}
           />
         ))}
       <WorkingLine
@@ -54,7 +56,7 @@ function Difference({
 }
 
 /** Where a real payslip differs for these inputs, and what the employer pays. */
-export const PayslipWorking = memo(function Payslip({
+export function PayslipWorking({
   inputs,
   result,
   rates,
@@ -68,13 +70,13 @@ export const PayslipWorking = memo(function Payslip({
   return (
     <>
       {differences.length > 0 && (
-        <Working title={t('payslip.title')}>
+        <Section title={t('payslip.title')}>
           {differences.map(item => (
             <Difference key={item.kind} item={item} rates={rates} />
           ))}
-        </Working>
+        </Section>
       )}
-      <Working title={t('payslip.employer')}>
+      <Section title={t('payslip.employer')}>
         <WorkingLine
           testID="employerCost"
           label={t(insured ? 'payslip.cost' : 'payslip.costIfInsured')}
@@ -84,8 +86,8 @@ export const PayslipWorking = memo(function Payslip({
             premiums: formatWon(employerPremiums),
           })}
         />
-      </Working>
+      </Section>
       {!insured && <ProvisionalNote rates={rates} used={INSURANCE_RATES} />}
     </>
   );
-});
+}

@@ -1,6 +1,8 @@
 import type {RatesConfig} from '@sba/core';
 import type {ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {RecordFields} from '../models/calculatorForms';
 import {ActionButton} from './ActionButton';
 import {AppText} from './AppText';
 import {Callout} from './Callout';
@@ -26,27 +28,22 @@ export function ProvisionalNote({
 }
 
 interface Props {
-  year: number;
   rates: RatesConfig;
   outdated: boolean;
-  onRecalculate: () => void;
 }
 
 /** Says so when the rates in use are not the latest for the year. */
-export function RatesNotice({
-  year,
-  rates,
-  outdated,
-  onRecalculate,
-}: Props): ReactElement | null {
+export function RatesNotice({rates, outdated}: Props): ReactElement | null {
   const {t} = useTranslation('calculators');
+  const {getValues, setValue} = useFormContext<RecordFields>();
+  const year = getValues('year');
   if (outdated) {
     return (
       <Callout text={t('rates.changed')}>
         <ActionButton
           kind="text"
           label={t('rates.recalculate')}
-          onPress={onRecalculate}
+          onPress={() => setValue('recalculated', true)}
         />
       </Callout>
     );

@@ -22,7 +22,7 @@ import {AppText} from './AppText';
 import {Bar} from './Bar';
 import {FigureRow} from './FigureRow';
 import {ListCard} from './ListCard';
-import {ReportSection} from './ReportSection';
+import {Section} from './Section';
 import {TradeSection} from './TradeSection';
 
 const LISTED_TYPES = 5;
@@ -36,13 +36,13 @@ export const TopSectors = memo(({snapshot}: Props): ReactElement => {
   const {top, tied} = topSectors(snapshot.sectors);
   const names = tied.map(sector => sector.name).join(', ');
   return (
-    <ReportSection
+    <Section
       title={t('report.top', {count: top.length})}
       note={names && t('report.tied', {names})}>
       {top.map(({code, name, count}, index) => (
         <FigureRow
           key={code}
-          strong
+          tone="strong"
           name={`${index + 1}. ${name}`}
           figure={storesAndShare(t, count, snapshot.totalStores)}>
           <Bar
@@ -52,21 +52,21 @@ export const TopSectors = memo(({snapshot}: Props): ReactElement => {
           />
         </FigureRow>
       ))}
-    </ReportSection>
+    </Section>
   );
 });
 
 function Brief({report}: {report: Report}): ReactElement {
   const {t} = useTranslation('market');
   return (
-    <ReportSection title={t('report.brief')}>
+    <Section title={t('report.brief')}>
       <AppText variant="heading" color="accent">
         {headline(t, report)}
       </AppText>
       {briefFacts(t, report).map(fact => (
         <AppText key={fact}>{fact}</AppText>
       ))}
-    </ReportSection>
+    </Section>
   );
 }
 
@@ -82,7 +82,7 @@ function UnusuallyMany({
   }
   const most = Math.max(...types.map(type => type.count));
   return (
-    <ReportSection
+    <Section
       title={t('report.many')}
       note={t('basis', {dongs: context.dongs.length})}>
       {types.map(({subCode, subName, count, expected}) => (
@@ -94,7 +94,7 @@ function UnusuallyMany({
           <Bar fraction={expected / most} />
         </FigureRow>
       ))}
-    </ReportSection>
+    </Section>
   );
 }
 
@@ -103,7 +103,7 @@ function NumerousTypes({snapshot}: Props): ReactElement {
   const types = rankTypes(snapshot).slice(0, LISTED_TYPES);
   const most = Math.max(...types.map(type => type.count));
   return (
-    <ReportSection title={t('report.numerous')}>
+    <Section title={t('report.numerous')}>
       {types.map(({subCode, subName, count}) => (
         <FigureRow
           key={subCode}
@@ -112,7 +112,7 @@ function NumerousTypes({snapshot}: Props): ReactElement {
           <Bar fraction={count / most} color="indigo" />
         </FigureRow>
       ))}
-    </ReportSection>
+    </Section>
   );
 }
 
@@ -144,12 +144,12 @@ function SectorCard({
 function AllSectors({snapshot}: Props): ReactElement {
   const {t} = useTranslation('market');
   return (
-    <ReportSection title={t('report.sectors')}>
+    <Section title={t('report.sectors')}>
       <AppText color="muted">{t('report.sectorsHint')}</AppText>
       {rankSectors(snapshot.sectors).map(sector => (
         <SectorCard key={sector.code} snapshot={snapshot} sector={sector} />
       ))}
-    </ReportSection>
+    </Section>
   );
 }
 

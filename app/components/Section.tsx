@@ -10,8 +10,8 @@ interface Props {
   children?: ReactNode;
 }
 
-/** One article of the newsletter, under a rule. */
-export function ReportSection({title, note, children}: Props): ReactElement {
+/** One part of a report or of a calculation, under a rule. */
+export function Section({title, note, children}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.section}>

@@ -4,7 +4,7 @@ import type {ComparisonTable} from '../services/comparisonTables';
 import {AppText} from './AppText';
 import {Bar} from './Bar';
 import {FigureRow} from './FigureRow';
-import {ReportSection} from './ReportSection';
+import {Section} from './Section';
 import {space, useTextWidth} from './theme';
 
 const LEAST_COLUMN_WIDTH = 90;
@@ -19,7 +19,7 @@ interface Props {
 export function SideBySide({table, names}: Props): ReactElement {
   const stacked = useTextWidth() / names.length < LEAST_COLUMN_WIDTH;
   return (
-    <ReportSection title={table.title} note={table.hint}>
+    <Section title={table.title} note={table.hint}>
       {!stacked && (
         <View aria-hidden style={styles.columns}>
           {names.map((name, column) => (
@@ -69,7 +69,7 @@ export function SideBySide({table, names}: Props): ReactElement {
           </View>
         );
       })}
-    </ReportSection>
+    </Section>
   );
 }
 

@@ -24,7 +24,7 @@ import {ActionButton} from './ActionButton';
 import {AppText} from './AppText';
 import {FigureRow} from './FigureRow';
 import {ListCard} from './ListCard';
-import {ReportSection} from './ReportSection';
+import {Section} from './Section';
 import {space, themed} from './theme';
 
 const FIRST_DONGS = 3;
@@ -66,7 +66,7 @@ function DongRanking({place, context, subCode}: RankingProps): ReactElement {
         code === place.dongCode ? (
           <View key={code} style={styles.panel}>
             <FigureRow
-              strong
+              tone="strong"
               name={`${rank}. ${name} (${t('trade.thisArea')})`}
               figure={storesText(t, count)}
             />
@@ -75,7 +75,7 @@ function DongRanking({place, context, subCode}: RankingProps): ReactElement {
           <ListCard
             key={code}
             title={`${rank}. ${name}`}
-            trailing={<AppText color="muted">{groupDigits(count)}</AppText>}
+            trailing={<AppText color="muted">{storesText(t, count)}</AppText>}
             onPress={() =>
               navigation.push('Report', {
                 dongCode: code,
@@ -113,10 +113,10 @@ export function TradeSection({report, trade}: Props): ReactElement {
   useResource('categories');
   if (!trade) {
     return (
-      <ReportSection title={t('trade.title')}>
+      <Section title={t('trade.title')}>
         <AppText color="muted">{t('trade.invite')}</AppText>
         <TradeButton trade={null} />
-      </ReportSection>
+      </Section>
     );
   }
   const {place, snapshot, context} = report;
@@ -132,7 +132,7 @@ export function TradeSection({report, trade}: Props): ReactElement {
     ]);
   }
   return (
-    <ReportSection title={t('trade.named', {name: trade.subName})}>
+    <Section title={t('trade.named', {name: trade.subName})}>
       <View style={styles.figures}>
         {figures.map(([label, figure]) => (
           <View
@@ -162,7 +162,7 @@ export function TradeSection({report, trade}: Props): ReactElement {
         </>
       )}
       <TradeButton trade={trade} />
-    </ReportSection>
+    </Section>
   );
 }
 

@@ -5,8 +5,9 @@ import type {VatCalculation} from '../models/CalcRecord';
 import {vatFigure} from '../services/calcWording';
 import {AppText} from './AppText';
 import {ProvisionalNote} from './RatesNotes';
+import {Section} from './Section';
 import {TotalPill} from './TotalPill';
-import {Working, WorkingLine} from './Working';
+import {WorkingLine} from './WorkingLine';
 
 function Settlement({inputs, result, rates}: VatCalculation): ReactElement {
   const {t} = useTranslation('calculators');
@@ -17,7 +18,7 @@ function Settlement({inputs, result, rates}: VatCalculation): ReactElement {
   });
   return (
     <>
-      <Working title={t('vat.settlement')}>
+      <Section title={t('vat.settlement')}>
         {inputs.cardSales ? (
           <WorkingLine
             testID="cardCredit"
@@ -37,7 +38,7 @@ function Settlement({inputs, result, rates}: VatCalculation): ReactElement {
           />
         ) : null}
         <WorkingLine testID="vatBalance" {...vatFigure(t, balance)} />
-      </Working>
+      </Section>
       {inputs.cardSales ? (
         <>
           <ProvisionalNote
@@ -64,7 +65,7 @@ export function VatWorking(calculation: VatCalculation): ReactElement {
         ground="purple"
         {...vatFigure(t, result.payable)}
       />
-      <Working>
+      <Section>
         <WorkingLine
           testID="outputTax"
           label={t('vat.outputTax')}
@@ -77,7 +78,7 @@ export function VatWorking(calculation: VatCalculation): ReactElement {
           value={formatWon(result.inputTax)}
           note={t('vat.inputWorking')}
         />
-      </Working>
+      </Section>
       {inputs.cardSales || inputs.interimPaid ? (
         <Settlement {...calculation} />
       ) : null}

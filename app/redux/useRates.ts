@@ -1,15 +1,12 @@
 import {
   BUNDLED_RATES,
   koreanYear,
-  nearestRates,
   ratesConfigSchema,
-  sameFigures,
   withRates,
   type RatesConfig,
 } from '@sba/core';
 import {useEffect, useMemo} from 'react';
 import {useAppInFront} from '../components/useAppInFront';
-import type {CalcRecord} from '../models/CalcRecord';
 import {useAppSelector, useServices} from './hooks';
 import {downloadedRates} from './slices/downloadedRates';
 
@@ -36,16 +33,4 @@ export function useRatesRefresh(): void {
       [year - 1, year, year + 1].forEach(refresh);
     }
   }, [api, store, inFront]);
-}
-
-/** A record keeps its own rates until the user asks, or picks another year. */
-export function useRates(
-  year: number,
-  record: CalcRecord | undefined,
-  recalculated: boolean,
-): {rates: RatesConfig; outdated: boolean} {
-  const latest = nearestRates(useKnownRates(), year);
-  return record?.year === year && !recalculated
-    ? {rates: record.rates, outdated: !sameFigures(record.rates, latest)}
-    : {rates: latest, outdated: false};
 }

@@ -1,29 +1,25 @@
-import {compareSnapshots, MAX_COMPARED} from '@sba/core';
+import {MAX_COMPARED} from '@sba/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton} from '../components/ActionButton';
-import {Callout} from '../components/Callout';
+import {ComparisonTables} from '../components/ComparisonTables';
 import {IconAction} from '../components/IconAction';
 import {ListCard} from '../components/ListCard';
 import {SampleNotice} from '../components/MarketStates';
 import {Page} from '../components/Page';
-import {ReportSection} from '../components/ReportSection';
 import {ShareAction} from '../components/ShareAction';
-import {SideBySide} from '../components/SideBySide';
 import {StateMessage} from '../components/StateMessage';
 import {space} from '../components/theme';
-import {TradeButton} from '../components/TradeSection';
 import {useHeaderActions} from '../components/useHeaderActions';
-import {dongNameOf, type Place} from '../models/Place';
+import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
 import {useAppSelector} from '../redux/hooks';
 import {marketChoices} from '../redux/slices/marketChoices';
 import {useMarket, type MarketState} from '../redux/useMarket';
 import {useSave} from '../redux/useSave';
-import {comparisonTables} from '../services/comparisonTables';
 import {comparisonText} from '../services/marketShareText';
-import {monthText, sourceText} from '../services/marketWording';
+import {monthText} from '../services/marketWording';
 
 interface Area {
   place: Place;
@@ -92,16 +88,9 @@ export function CompareScreen({
   const reports = areas.flatMap(({place, market: {data, context}}) =>
     data ? [{place, snapshot: data, context}] : [],
   );
-  const snapshots = reports.map(report => report.snapshot);
   const unreached = areas.filter(
     ({market}) => market.failure === 'unreachable',
   );
-  const shortNames = reports.map(({place}) => dongNameOf(place));
-  // Many cities have a 중앙동.
-  const names =
-    new Set(shortNames).size < shortNames.length
-      ? reports.map(({place}) => place.label)
-      : shortNames;
   const isReady = reports.length > 1;
   useHeaderActions(
     isReady && <ShareAction text={() => comparisonText(t, reports, trade)} />,
@@ -109,7 +98,7 @@ export function CompareScreen({
 
   return (
     <Page>
-      {snapshots.some(snapshot => snapshot.sample) && <SampleNotice />}
+      {reports.some(({snapshot}) => snapshot.sample) && <SampleNotice />}
       {areas.length < 2 && (
         <StateMessage
           icon="compare-horizontal"
@@ -142,19 +131,7 @@ export function CompareScreen({
           onPress={() => navigation.navigate('ComparePicker')}
         />
       )}
-      {isReady && (
-        <>
-          {compareSnapshots(snapshots).monthsDiffer && (
-            <Callout tone="warning" text={t('compare.monthsDiffer')} />
-          )}
-          {!trade && <TradeButton trade={null} />}
-          {comparisonTables(t, reports, trade).map(table => (
-            <SideBySide key={table.title} table={table} names={names} />
-          ))}
-          {trade && <TradeButton trade={trade} />}
-          <ReportSection note={sourceText(t, snapshots)} />
-        </>
-      )}
+      {isReady && <ComparisonTables reports={reports} trade={trade} />}
     </Page>
   );
 }

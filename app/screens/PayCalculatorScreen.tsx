@@ -1,7 +1,6 @@
-import {yupResolver} from '@hookform/resolvers/yup';
 import {calculatePay, DEDUCTION_MODES, formatWon, koreanYear} from '@sba/core';
-import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
-import {FormProvider, useForm, useFormContext, useWatch} from 'react-hook-form';
+import {memo, type ReactElement} from 'react';
+import {FormProvider, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CalculatorPage} from '../components/CalculatorPage';
 import {Callout} from '../components/Callout';
@@ -18,8 +17,8 @@ import {
   type PayFields,
 } from '../models/calculatorForms';
 import type {ScreenProps} from '../models/Routes';
-import {useCalcRecord} from '../redux/useCalcRecord';
-import {useKnownRates, useRates} from '../redux/useRates';
+import {useCalculator} from '../redux/useCalculator';
+import {useKnownRates} from '../redux/useRates';
 
 export function PayCalculatorScreen({
   route,
@@ -78,29 +77,20 @@ const Choices = memo(function ModeAndYear({
 
 function PayCalculator({recordId}: {recordId?: string}): ReactElement {
   const {t} = useTranslation('calculators');
-  const record = useCalcRecord('pay', recordId);
-  const form = useForm<PayFields>({
-    mode: 'onChange',
-    resolver: yupResolver(payForm),
-    defaultValues: payFieldsOf(record),
-  });
-  const fields = useWatch({control: form.control}) as PayFields;
-  const {year} = fields;
-  const {rates, outdated} = useRates(year, record, fields.recalculated);
-  const calculation = useMemo((): PayCalculation | undefined => {
-    const inputs = payInputsOf(fields);
-    return (
-      inputs && {
-        kind: 'pay',
-        year: fields.year,
-        rates,
-        inputs,
-        result: calculatePay(inputs, rates),
-      }
-    );
-  }, [fields, rates]);
-  // The payslip lies below the fold, so a keystroke need not wait for it.
-  const forPayslip = useDeferredValue(calculation);
+  const {record, form, fields, rates, outdated} = useCalculator(
+    'pay',
+    recordId,
+    payForm,
+    payFieldsOf,
+  );
+  const inputs = payInputsOf(fields);
+  const calculation: PayCalculation | undefined = inputs && {
+    kind: 'pay',
+    year: fields.year,
+    rates,
+    inputs,
+    result: calculatePay(inputs, rates),
+  };
   const minimum = {year: rates.year, minimum: formatWon(rates.minimumWage)};
 
   return (
@@ -121,7 +111,7 @@ function PayCalculator({recordId}: {recordId?: string}): ReactElement {
           calculation && (
             <>
               <PayWorking {...calculation} />
-              <PayslipWorking {...(forPayslip ?? calculation)} />
+              <PayslipWorking {...calculation} />
             </>
           )
         }>
@@ -155,15 +145,10 @@ function PayCalculator({recordId}: {recordId?: string}): ReactElement {
         )}
         <Choices
           mode={fields.deductionMode}
-          year={year}
+          year={fields.year}
           recordYear={record?.year}
         />
-        <RatesNotice
-          year={year}
-          rates={rates}
-          outdated={outdated}
-          onRecalculate={() => form.setValue('recalculated', true)}
-        />
+        <RatesNotice rates={rates} outdated={outdated} />
       </CalculatorPage>
     </FormProvider>
   );

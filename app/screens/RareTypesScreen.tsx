@@ -21,7 +21,7 @@ import {
 import {Masthead} from '../components/Masthead';
 import {Page} from '../components/Page';
 import {RareTypeRow} from '../components/RareTypeRow';
-import {ReportSection} from '../components/ReportSection';
+import {Section} from '../components/Section';
 import {SearchField} from '../components/SearchField';
 import {Segments} from '../components/Segments';
 import {StateMessage} from '../components/StateMessage';
@@ -65,7 +65,7 @@ export function RareTypesScreen({
     (row: SectorGroup | RareType) =>
       'types' in row ? (
         <FigureRow
-          strong
+          tone="strong"
           name={row.name}
           figure={t('types', {count: row.types.length})}
         />
@@ -140,13 +140,13 @@ export function RareTypesScreen({
         )
       }
       footer={
-        <ReportSection note={sourceText(t, [snapshot])}>
+        <Section note={sourceText(t, [snapshot])}>
           {context && (
             <AppText variant="small" color="muted">
               {t('basis', {dongs: context.dongs.length})}
             </AppText>
           )}
-        </ReportSection>
+        </Section>
       }
     />
   );

@@ -12,7 +12,7 @@ import {Masthead} from '../components/Masthead';
 import {useNotify} from '../components/Notices';
 import {Page} from '../components/Page';
 import {Articles, TopSectors} from '../components/ReportArticles';
-import {ReportSection} from '../components/ReportSection';
+import {Section} from '../components/Section';
 import {ShareAction} from '../components/ShareAction';
 import {StateMessage} from '../components/StateMessage';
 import {TotalPill} from '../components/TotalPill';
@@ -135,7 +135,7 @@ export function ReportScreen({
           {report && <Articles {...report} trade={trade} />}
         </>
       )}
-      {snapshot && <ReportSection note={sourceText(t, [snapshot])} />}
+      {snapshot && <Section note={sourceText(t, [snapshot])} />}
     </Page>
   );
 }

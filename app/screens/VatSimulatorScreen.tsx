@@ -1,4 +1,3 @@
-import {yupResolver} from '@hookform/resolvers/yup';
 import {
   calculateVat,
   filingDueDate,
@@ -7,7 +6,7 @@ import {
   type Filing,
 } from '@sba/core';
 import {memo, type ReactElement} from 'react';
-import {FormProvider, useForm, useFormContext, useWatch} from 'react-hook-form';
+import {FormProvider, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CalculatorPage} from '../components/CalculatorPage';
 import {Callout} from '../components/Callout';
@@ -23,8 +22,7 @@ import {
   type VatFields,
 } from '../models/calculatorForms';
 import type {ScreenProps} from '../models/Routes';
-import {useCalcRecord} from '../redux/useCalcRecord';
-import {useRates} from '../redux/useRates';
+import {useCalculator} from '../redux/useCalculator';
 
 export function VatSimulatorScreen({
   route,
@@ -75,15 +73,13 @@ const PeriodChoice = memo(function Choice({
 
 function VatSimulator({recordId}: {recordId?: string}): ReactElement {
   const {t} = useTranslation('calculators');
-  const record = useCalcRecord('vat', recordId);
-  const form = useForm<VatFields>({
-    mode: 'onChange',
-    resolver: yupResolver(vatForm),
-    defaultValues: vatFieldsOf(record),
-  });
-  const fields = useWatch({control: form.control}) as VatFields;
+  const {record, form, fields, rates, outdated} = useCalculator(
+    'vat',
+    recordId,
+    vatForm,
+    vatFieldsOf,
+  );
   const {year, period} = fields;
-  const {rates, outdated} = useRates(year, record, fields.recalculated);
   const inputs = vatInputsOf(fields);
   const calculation: VatCalculation | undefined = inputs && {
     kind: 'vat',
@@ -107,12 +103,7 @@ function VatSimulator({recordId}: {recordId?: string}): ReactElement {
           <>
             {calculation && <VatWorking {...calculation} />}
             {inputs?.cardSales ? (
-              <RatesNotice
-                year={year}
-                rates={rates}
-                outdated={outdated}
-                onRecalculate={() => form.setValue('recalculated', true)}
-              />
+              <RatesNotice rates={rates} outdated={outdated} />
             ) : null}
             <Callout text={t('vat.generalOnly')} />
           </>

@@ -20,6 +20,9 @@ export function createTranslator(language: Language): i18n {
   const translator = createInstance();
   void translator.init({
     lng: language,
+    // Both languages are whole, and every other place to look slows each text.
+    fallbackLng: false,
+    load: 'currentOnly',
     resources: {en, ko},
     defaultNS: 'common',
     initAsync: false,

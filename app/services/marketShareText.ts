@@ -1,8 +1,8 @@
 import {
-  compareSnapshots,
   countOfType,
   expectedCount,
   groupDigits,
+  monthsDiffer,
   topSectors,
   type Category,
   type MarketSnapshot,
@@ -94,7 +94,7 @@ export function comparisonText(
         (report, index) => `${index + 1}. ${datedPath(t, report)}`,
       ),
     ],
-    compareSnapshots(snapshots).monthsDiffer ? [t('compare.monthsDiffer')] : [],
+    monthsDiffer(snapshots) ? [t('compare.monthsDiffer')] : [],
     ...comparisonTables(t, reports, trade).map(({title, hint, rows}) => [
       title,
       ...rows.map(

@@ -15,7 +15,6 @@ export interface ComparedRow {
 export interface Comparison {
   sectors: ComparedRow[];
   differingTypes: ComparedRow[];
-  monthsDiffer: boolean;
 }
 
 function alignRows(
@@ -67,7 +66,8 @@ export function compareSnapshots(snapshots: MarketSnapshot[]): Comparison {
       row => row.counts.reduce((sum, count) => sum + count),
     ),
     differingTypes: largestFirst(types, spread).slice(0, DIFFERING_TYPES),
-    monthsDiffer:
-      new Set(snapshots.map(snapshot => snapshot.dataDate)).size > 1,
   };
 }
+
+export const monthsDiffer = (snapshots: MarketSnapshot[]): boolean =>
+  new Set(snapshots.map(snapshot => snapshot.dataDate)).size > 1;

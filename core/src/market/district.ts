@@ -57,16 +57,16 @@ export function expectedCount(
   return (own.totalStores * (restCounts.get(subCode) ?? 0)) / restStores;
 }
 
-/** The district's dongs by their stores of one type, or else of all types. */
+/** The district's dongs by their stores of one type. */
 export function rankDongs(
   {dongs}: DistrictContext,
-  subCode?: string,
+  subCode: string,
 ): RankedDong[] {
   const sorted = dongs
-    .map(({code, name, totalStores, counts}) => ({
+    .map(({code, name, counts}) => ({
       code,
       name,
-      count: subCode === undefined ? totalStores : (counts[subCode] ?? 0),
+      count: counts[subCode] ?? 0,
     }))
     .sort((a, b) => b.count - a.count || comparePlaceNames(a.name, b.name));
   return sorted.map(dong => ({
