@@ -65,9 +65,11 @@ function headerOf(names: string[]): Omit<Header, 'separator' | 'decode'> {
 
 /** Reads a line as the header, if it is one. It settles the file's encoding. */
 export function readHeader(line: string): Header | undefined {
-  const encoding = isUtf8(Buffer.from(line, 'latin1')) ? 'utf8' : 'cp949';
+  const toText = isUtf8(Buffer.from(line, 'latin1'))
+    ? (bytes: Buffer) => bytes.toString()
+    : (bytes: Buffer) => iconv.decode(bytes, 'cp949');
   const decode = (bytes: string): string =>
-    iconv.decode(Buffer.from(bytes, 'latin1'), encoding).normalize();
+    bytes && toText(Buffer.from(bytes, 'latin1')).normalize();
   for (const separator of SEPARATORS) {
     const {data} = Papa.parse<string[]>(decode(line), {delimiter: separator});
     const names = (data[0] ?? []).map(name => name.replace(/[\s"]/g, ''));

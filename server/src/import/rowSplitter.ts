@@ -1,6 +1,7 @@
 import Papa, {type ParseResult} from 'papaparse';
 import type {Header} from './header';
 import {lineError, MAX_ROW_BYTES, ROW_TOO_LONG, type Line} from './lines';
+import {ordinaryRowReader} from './ordinaryRow';
 
 /** With fewer rows before it, a short last cell says nothing. */
 const MIN_ROWS_TO_JUDGE = 100;
@@ -11,6 +12,7 @@ const cutOff = (line: Line): Error =>
   new Error(`is cut off in the middle of line ${line.number}`);
 
 export interface Row {
+  /** A column that nothing counts may be left empty. */
   cells: string[];
   /** The line on which it starts. */
   line: Line;
@@ -19,6 +21,7 @@ export interface Row {
 /** Splits the lines under a header into cells, and notices a cut-off file. */
 export class RowSplitter {
   private readonly parser: Papa.Parser;
+  private readonly readOrdinary: ReturnType<typeof ordinaryRowReader>;
   /** The start of a row whose quoted cell goes on in the next line. */
   private open: Line | undefined;
   private rows = 0;
@@ -26,6 +29,7 @@ export class RowSplitter {
 
   constructor(private readonly header: Header) {
     this.parser = new Papa.Parser({delimiter: header.separator});
+    this.readOrdinary = ordinaryRowReader(header);
   }
 
   /** The row that this line completes, if any. */
@@ -77,8 +81,9 @@ export class RowSplitter {
   }
 
   private cellsOf({bytes}: Line): string[] | undefined {
-    if (!bytes.includes('"')) {
-      return bytes.split(this.header.separator);
+    const ordinary = !this.open && this.readOrdinary(bytes);
+    if (ordinary) {
+      return ordinary;
     }
     const {data, errors}: ParseResult<string[]> = this.parser.parse(
       bytes,

@@ -1,5 +1,6 @@
 import {
   compareNames,
+  rankSectors,
   RARE_MAX_STORES,
   type Category,
   type Region,
@@ -40,12 +41,14 @@ export interface DongCount {
 interface TypeTally {
   category: Category;
   count: number;
-  /** Emptied once the type is no longer rare. */
-  shops: Shop[];
+  /** Dropped once the type is no longer rare. */
+  shops: Shop[] | undefined;
 }
 
 interface DongTally {
   regions: DongCount['regions'];
+  /** Region names are not promised on every row. */
+  isNamed: boolean;
   total: number;
   types: Map<string, TypeTally>;
 }
@@ -84,14 +87,12 @@ function shopOf(row: StoreRow): Shop {
 }
 
 function subCategoryOf({category, count, shops}: TypeTally): SubCategory {
-  if (count > RARE_MAX_STORES) {
-    return {...category, count};
-  }
-  shops.sort(
+  const {mainCode, mainName, subCode, subName} = category;
+  shops?.sort(
     (a, b) =>
       compareNames(a.name, b.name) || compareNames(a.address, b.address),
   );
-  return {...category, count, shops};
+  return {mainCode, mainName, subCode, subName, count, shops};
 }
 
 function sectorsOf(types: SubCategory[]): Sector[] {
@@ -103,9 +104,7 @@ function sectorsOf(types: SubCategory[]): Sector[] {
       count: count + (sectors.get(code)?.count ?? 0),
     });
   }
-  return [...sectors.values()].sort(
-    (a, b) => b.count - a.count || compareNames(a.name, b.name),
-  );
+  return rankSectors([...sectors.values()]);
 }
 
 /** Counts stores by dong and business type, each store id once. */
@@ -132,11 +131,10 @@ export class StoreCounter {
       );
     }
     const type = this.typeOf(dong, row);
-    if (++type.count <= RARE_MAX_STORES) {
-      type.shops.push(shopOf(row));
-    } else {
-      type.shops.length = 0;
+    if (++type.count > RARE_MAX_STORES) {
+      type.shops = undefined;
     }
+    type.shops?.push(shopOf(row));
   }
 
   /** Every dong that has a store, in the order of their codes. */
@@ -161,11 +159,17 @@ export class StoreCounter {
     const code = row.dongCode.trim();
     let dong = this.tallies.get(code);
     if (!dong) {
-      dong = {regions: regionsOf(row), total: 0, types: new Map()};
+      dong = {
+        regions: regionsOf(row),
+        isNamed: false,
+        total: 0,
+        types: new Map(),
+      };
       this.tallies.set(code, dong);
-    } else if (dong.regions.some(region => !region.name)) {
-      // Region names are not promised on every row.
+    }
+    if (!dong.isNamed) {
       dong.regions = regionsOf(row);
+      dong.isNamed = dong.regions.every(region => region.name);
     }
     return dong;
   }
