@@ -60,7 +60,7 @@ test('offline, the copies are searched and read, and markup stays text', async (
   await phone.text('Hiring, step 1').waitFor();
   await phone.openTab('Q&A');
   await phone.text('When is VAT due?').waitFor();
-  await phone.page.getByPlaceholder('Search questions').fill('% _');
+  await phone.page.getByPlaceholder('Search Q&A').fill('% _');
   await phone.text('When is VAT due?').waitFor({state: 'detached'});
   await phone.text(odd).tap();
   await phone.text('First of odd').waitFor();

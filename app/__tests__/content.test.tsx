@@ -13,7 +13,7 @@ async function open(tab: string, fixtures = content()) {
 }
 
 async function search(text: string) {
-  fireEvent.changeText(screen.getByPlaceholderText('Search questions'), text);
+  fireEvent.changeText(screen.getByPlaceholderText('Search Q&A'), text);
   await pass();
 }
 

@@ -262,6 +262,18 @@ describe('Compare', () => {
     sees('Compare two to four neighbourhoods');
   });
 
+  test('offers a dong that is both saved and recent once, until it is added', async () => {
+    await launchReport();
+    await tap('Save region');
+    await relaunch({api: marketApi()});
+    await tap('Open comparison');
+    await tap('Add an area');
+    await tap(/^한빛1동/);
+    sees(FIRST.label);
+    await tap('Add an area');
+    lacks('한빛1동');
+  });
+
   test('flags differing data months, in the shared text too', async () => {
     const api = marketApi();
     api.data.snapshots[1].dataDate = '2026-06-30';

@@ -19,9 +19,9 @@ test.each([
 test('a tab that is drawn ahead asks for nothing until it is opened', async () => {
   const {api} = await launch({api: createFakeApi(content())});
   await pass(2000);
-  expect(screen.queryByLabelText('Search questions')).toBeNull();
+  expect(screen.queryByLabelText('Search Q&A')).toBeNull();
   expect(
-    screen.getByLabelText('Search questions', {includeHiddenElements: true}),
+    screen.getByLabelText('Search Q&A', {includeHiddenElements: true}),
   ).toBeTruthy();
   expect(api.getQaList).not.toHaveBeenCalled();
   await tap('Q&A');

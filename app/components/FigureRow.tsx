@@ -9,6 +9,7 @@ const TONES = {
     name: {variant: 'strong'},
     figure: {variant: 'strong', color: 'accent'},
   },
+  title: {name: {variant: 'strong'}, figure: {color: 'muted'}},
   amount: {name: {}, figure: {variant: 'strong'}},
   /** A part of the amount on a later row. */
   part: {name: {color: 'muted'}, figure: {}},

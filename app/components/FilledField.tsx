@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
-import {space, themed} from './theme';
+import {space, themed, useLargeText} from './theme';
 
 interface Props {
   label: string;
@@ -24,6 +24,7 @@ export function FilledField({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <View style={styles.field}>
       <AppText variant="small" color="muted">
@@ -35,7 +36,7 @@ export function FilledField({
           focused && styles.focused,
           !!error && styles.wrong,
         ]}>
-        <Icon name={icon} size={22} />
+        {!largeText && <Icon name={icon} size={22} />}
         {children}
       </View>
       {error ? (

@@ -6,7 +6,7 @@ import {StyleSheet, TextInput} from 'react-native';
 import type {FormError, PayFields, VatFields} from '../models/calculatorForms';
 import {FilledField} from './FilledField';
 import type {IconName} from './Icon';
-import {space, textTypes, themed, TOUCH_SIZE, useColors} from './theme';
+import {space, textTypes, themed, TOUCH_SIZE, useLargeText} from './theme';
 
 type FieldName = keyof PayFields | keyof VatFields;
 
@@ -24,7 +24,6 @@ interface Props {
   icon: IconName;
   /** A money field shows its amount in 만 and 억 here, once it has one. */
   hint?: string;
-  placeholder?: string;
   /** A field whose rule reads this one. */
   affects?: FieldName;
 }
@@ -38,12 +37,11 @@ export const FormField = memo(function Field({
   label,
   icon,
   hint,
-  placeholder,
   affects,
 }: Props): ReactElement {
   const {t} = useTranslation('calculators');
   const styles = useStyles();
-  const colors = useColors();
+  const largeText = useLargeText();
   const {control} = useFormContext<Record<FieldName, string>>();
   const {field, fieldState, formState} = useController({
     name,
@@ -93,9 +91,7 @@ export const FormField = memo(function Field({
         autoCorrect={false}
         autoComplete="off"
         maxLength={MAX_LENGTH}
-        placeholder={placeholder}
-        placeholderTextColor={colors.muted}
-        style={styles.input}
+        style={[styles.input, largeText && styles.narrow]}
       />
     </FilledField>
   );
@@ -112,5 +108,7 @@ const useStyles = themed(colors =>
       fontSize: textTypes.heading.fontSize,
       color: colors.text,
     },
+    // The largest amount still fits on a 320-point screen at 200%.
+    narrow: {fontSize: textTypes.body.fontSize, paddingRight: 0},
   }),
 );

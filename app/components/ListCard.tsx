@@ -2,20 +2,21 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View, type PressableProps} from 'react-native';
 import {Card, TouchableRipple} from 'react-native-paper';
 import {AppText} from './AppText';
+import {FigureRow} from './FigureRow';
 import {Icon, type IconName} from './Icon';
 import {radius, space, themed} from './theme';
 
 interface Props extends Pick<
   PressableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'aria-expanded' | 'testID'
+  'accessibilityActions' | 'onAccessibilityAction' | 'aria-expanded'
 > {
   title: string;
   detail?: string;
   onPress: () => void;
   /** A thumbnail or icon before the text. */
   leading?: ReactNode;
-  /** A count or badge after the text. */
-  trailing?: ReactNode;
+  /** A count beside the title, or under it where it does not fit. */
+  figure?: string;
   chevron?: IconName;
   /** Shown under the row, as when it is opened. */
   children?: ReactNode;
@@ -27,7 +28,7 @@ export function ListCard({
   detail,
   onPress,
   leading,
-  trailing,
+  figure,
   chevron = 'chevron-right',
   children,
   ...rest
@@ -44,14 +45,17 @@ export function ListCard({
         <View style={styles.row}>
           {leading}
           <View style={styles.text}>
-            <AppText variant="strong">{title}</AppText>
+            {figure ? (
+              <FigureRow tone="title" name={title} figure={figure} />
+            ) : (
+              <AppText variant="strong">{title}</AppText>
+            )}
             {detail ? (
               <AppText variant="small" color="muted">
                 {detail}
               </AppText>
             ) : null}
           </View>
-          {trailing}
           <Icon name={chevron} size={28} />
         </View>
       </TouchableRipple>

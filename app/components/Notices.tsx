@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useState,
@@ -10,7 +9,7 @@ import {
 } from 'react';
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
-import {TOUCH_SIZE} from './theme';
+import {TOUCH_SIZE, useLargeText} from './theme';
 
 export interface Notice {
   message: string;
@@ -51,7 +50,7 @@ export function NoticeProvider({
 export function NoticeBar(): ReactElement | null {
   const notice = useContext(NoticeContext);
   const notify = useNotify();
-  const dismiss = useCallback(() => notify(null), [notify]);
+  const largeText = useLargeText();
   if (!useIsFocused() || !notice) {
     return null;
   }
@@ -61,6 +60,8 @@ export function NoticeBar(): ReactElement | null {
       visible
       duration={Infinity}
       wrapperStyle={styles.wrapper}
+      style={largeText && styles.stacked}
+      contentStyle={largeText && styles.stackedText}
       // Paper dismisses after the action, which would wipe a notice it raises.
       onDismiss={() => undefined}
       action={
@@ -68,7 +69,7 @@ export function NoticeBar(): ReactElement | null {
           label: action.label,
           contentStyle: styles.action,
           onPress() {
-            dismiss();
+            notify(null);
             action.onPress();
           },
         }
@@ -81,5 +82,7 @@ export function NoticeBar(): ReactElement | null {
 const styles = StyleSheet.create({
   // The tab bar below already clears the home bar.
   wrapper: {paddingBottom: 0},
+  stacked: {flexDirection: 'column'},
+  stackedText: {flex: undefined},
   action: {minHeight: TOUCH_SIZE},
 });

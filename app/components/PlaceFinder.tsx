@@ -16,8 +16,10 @@ import {space} from './theme';
 interface Props {
   intro?: ReactNode;
   submitLabel: string;
-  /** Offered under the dropdowns; no place may be in two of them. */
+  /** No place may be in two of them. */
   shortlists: {title: string; places: Place[]}[];
+  /** Above the dropdowns, and not under them. */
+  shortlistsFirst?: boolean;
   onPick: (place: Place) => void;
 }
 
@@ -47,6 +49,7 @@ export function PlaceFinder({
   intro,
   submitLabel,
   shortlists,
+  shortlistsFirst,
   onPick,
 }: Props): ReactElement {
   const {t} = useTranslation('market');
@@ -74,6 +77,12 @@ export function PlaceFinder({
       ),
     [onPick],
   );
+  // Hidden, not removed, so that a search keeps the dropdowns' choices.
+  const form = (
+    <View style={query ? styles.hidden : styles.form}>
+      <RegionForm submitLabel={submitLabel} onSubmit={onPick} />
+    </View>
+  );
   return (
     <CardList
       items={rows}
@@ -88,12 +97,10 @@ export function PlaceFinder({
             value={typed}
             onChange={setTyped}
           />
-          {/* Hidden, not removed, so that a search keeps the dropdowns' choices. */}
-          <View style={query ? styles.hidden : styles.form}>
-            <RegionForm submitLabel={submitLabel} onSubmit={onPick} />
-          </View>
+          {!shortlistsFirst && form}
         </>
       }
+      footer={shortlistsFirst ? form : undefined}
       empty={query ? <NoMatches search={search} /> : undefined}
     />
   );

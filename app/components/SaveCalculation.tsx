@@ -92,7 +92,7 @@ export function SaveCalculation({
         kind="text"
         icon="tag-outline"
         label={t('record.label')}
-        placeholder={defaultLabel}
+        hint={defaultLabel && t('record.labelHint', {label: defaultLabel})}
       />
       {recordId && !edited ? <Callout text={t('record.deleted')} /> : null}
       {edited && (

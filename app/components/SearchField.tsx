@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Searchbar} from 'react-native-paper';
-import {TOUCH_SIZE} from './theme';
+import {TOUCH_SIZE, useColors} from './theme';
 
 interface Props {
   /** The placeholder, and the field's name for screen readers. */
@@ -16,6 +16,7 @@ const MAX_QUERY_LENGTH = 50;
 export const SearchField = memo(
   ({label, value, onChange}: Props): ReactElement => {
     const {t} = useTranslation();
+    const colors = useColors();
     return (
       <Searchbar
         value={value}
@@ -27,7 +28,8 @@ export const SearchField = memo(
         autoCorrect={false}
         autoCapitalize="none"
         maxLength={MAX_QUERY_LENGTH}
-        inputStyle={styles.input}
+        placeholderTextColor={colors.muted}
+        inputStyle={[styles.input, {color: colors.text}]}
       />
     );
   },

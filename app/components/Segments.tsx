@@ -20,6 +20,10 @@ export function Segments<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  // Over three make two even rows, so that no option is left alone on the second.
+  const evenRows = options.length > 3 && {
+    minWidth: `${90 / Math.ceil(options.length / 2)}%` as const,
+  };
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -31,7 +35,7 @@ export function Segments<Value>({
             aria-checked={chosen}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}>
+            style={[styles.segment, evenRows, chosen && styles.chosen]}>
             <AppText
               variant="strong"
               color={chosen ? 'onSolid' : 'muted'}

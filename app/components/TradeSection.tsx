@@ -75,7 +75,7 @@ function DongRanking({place, context, subCode}: RankingProps): ReactElement {
           <ListCard
             key={code}
             title={`${rank}. ${name}`}
-            trailing={<AppText color="muted">{storesText(t, count)}</AppText>}
+            figure={storesText(t, count)}
             onPress={() =>
               navigation.push('Report', {
                 dongCode: code,

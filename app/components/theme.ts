@@ -86,6 +86,7 @@ export const textTypes = {
 };
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+  const inverse = base.dark ? light : dark;
   const regular = {fontWeight: '400', letterSpacing: 0} as const;
   const anyFont = {...regular, fontFamily: fonts.regular};
   return {
@@ -106,6 +107,9 @@ function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
       onSurfaceVariant: colors.muted,
       outlineVariant: colors.line,
       error: colors.error,
+      inverseSurface: inverse.fill,
+      inverseOnSurface: inverse.text,
+      inversePrimary: inverse.accent,
       elevation: {
         ...base.colors.elevation,
         level1: colors.card,

@@ -43,6 +43,7 @@ export function ComparePickerScreen({
           ),
         },
       ]}
+      shortlistsFirst
       onPick={add}
     />
   );

@@ -143,6 +143,7 @@ export const calculators = {
   },
   record: {
     label: 'Label (optional)',
+    labelHint: 'If left empty: {{label}}',
     save: 'Save',
     update: 'Save changes',
     copy: 'Save a copy',

@@ -24,7 +24,7 @@ export const content = {
     next: 'Next card',
   },
   qa: {
-    search: 'Search questions',
+    search: 'Search Q&A',
     category: 'Category',
     categories: {all: 'All', labor: 'Labor', tax: 'Tax'},
     empty: 'No questions yet',

@@ -141,6 +141,7 @@ export const calculators: typeof english = {
   },
   record: {
     label: '이름 (선택)',
+    labelHint: '비워 두면: {{label}}',
     save: '저장',
     update: '바뀐 내용 저장',
     copy: '사본으로 저장',
