@@ -29,6 +29,7 @@ import type {
 } from './models/Routes';
 import {createAppStore, type AppStore} from './redux/store';
 import {useInstallRegistration} from './redux/useInstallRegistration';
+import {useRatesRefresh} from './redux/useRates';
 import {CalculatorsScreen} from './screens/CalculatorsScreen';
 import {CardViewerScreen} from './screens/CardViewerScreen';
 import {ComparePickerScreen} from './screens/ComparePickerScreen';
@@ -126,6 +127,7 @@ function TabNavigator({Slot}: {Slot: AdSlot}): ReactElement {
   const {t} = useTranslation();
   const {muted} = useColors();
   useInstallRegistration();
+  useRatesRefresh();
   useTabsDrawnAhead(LIST_TABS);
   const tabBar = useCallback(
     (bar: BottomTabBarProps) => (

@@ -166,6 +166,12 @@ describe('rates', () => {
     expect(screen.getByText('2027 minimum wage: 11,000원')).toBeVisible();
   });
 
+  test('a launch online renews them, with no calculator opened', async () => {
+    await launch({api: createFakeApi({rates: [raised]})});
+    await open('Pay', {start: relaunch});
+    expect(screen.getByText('2027 minimum wage: 11,000원')).toBeVisible();
+  });
+
   test.each([
     ['older', {...raised, checkedOn: '2026-01-01'}],
     ['invalid', {...raised, pensionRate: 5}],

@@ -36,6 +36,7 @@ export function useCalculator<
   schema: AnyObjectSchema,
   fieldsOf: (record?: RecordOf<Kind>) => Fields,
 ): Calculator<Kind, Fields> {
+  // Again, as the phone may have been offline when the app came to the front.
   useRatesRefresh();
   const {store} = useServices();
   const [record] = useState(() =>
