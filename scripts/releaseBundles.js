@@ -50,6 +50,12 @@ for (const platform of ['android', 'ios']) {
     `--bundle-output=${bundle}`,
     `--assets-dest=${folder}`,
   ]);
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(
+      `${platform}: bundled only; Linux has hermesc for x86-64 alone`,
+    );
+    continue;
+  }
   run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
 
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
