@@ -47,6 +47,8 @@ export function searchKey(text: string): SearchKey {
 export const MATCH = {whole: 0, start: 1, inside: 2} as const;
 export type Match = (typeof MATCH)[keyof typeof MATCH];
 
+export type NameMatcher = (key: SearchKey) => Match | null;
+
 function matchAt(index: number, query: string, text: string): Match | null {
   if (index < 0) {
     return null;
@@ -61,7 +63,7 @@ function matchAt(index: number, query: string, text: string): Match | null {
  * Matches names as a Korean keyboard spells them on the way: initial
  * consonants (ㅋㅍ), a half-typed syllable (캎 before 카페) and any spacing.
  */
-export function nameMatcher(query: string): (key: SearchKey) => Match | null {
+export function nameMatcher(query: string): NameMatcher {
   const typed = compact(query);
   if (/^[ㄱ-ㅎ\d]+$/.test(typed)) {
     // Keyboards join two typed consonants, such as ㅂ and ㅅ, into ㅄ.
@@ -78,6 +80,10 @@ export function nameMatcher(query: string): (key: SearchKey) => Match | null {
     return matchAt(index, letters, key.letters);
   };
 }
+
+/** The best match among a name's spellings, or Infinity if none fits. */
+export const bestMatch = (matcher: NameMatcher, keys: SearchKey[]): number =>
+  Math.min(...keys.map(key => matcher(key) ?? Infinity));
 
 /** Matches texts that between them hold every word of the query, whatever the spacing. */
 export function proseMatcher(query: string): (texts: string[]) => boolean {

@@ -1,4 +1,10 @@
-import {MATCH, nameMatcher, searchKey, type SearchKey} from '../search';
+import {
+  bestMatch,
+  MATCH,
+  nameMatcher,
+  searchKey,
+  type SearchKey,
+} from '../search';
 import {EVERYDAY_WORDS} from './everydayWords';
 import type {Category} from './records';
 
@@ -24,16 +30,14 @@ export function tradeSearch<Type extends Category>(
       return types;
     }
     const matcher = nameMatcher(query);
-    const best = (keys: SearchKey[]): number =>
-      Math.min(...keys.map(key => matcher(key) ?? Infinity));
     return entries
       .map(({type, names, words, sector}) => ({
         type,
         rank: Math.min(
-          best(names),
+          bestMatch(matcher, names),
           // Just after a name that fits as well.
-          best(words) + 0.5,
-          best(sector) + MATCH.inside + 1,
+          bestMatch(matcher, words) + 0.5,
+          bestMatch(matcher, sector) + MATCH.inside + 1,
         ),
       }))
       .filter(({rank}) => rank < Infinity)

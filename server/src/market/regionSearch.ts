@@ -1,4 +1,5 @@
 import {
+  bestMatch,
   comparePlaceNames,
   MATCH,
   nameMatcher,
@@ -83,18 +84,16 @@ export class RegionSearch {
     }
     const whole = nameMatcher(query);
     const matchers = words.map(nameMatcher);
-    const best = (matcher: typeof whole, keys: SearchKey[]): number =>
-      Math.min(...keys.map(key => matcher(key) ?? Infinity));
 
     const rankOf = ({name, above, path}: Entry): number => {
-      const direct = best(whole, name);
+      const direct = bestMatch(whole, name);
       if (direct < Infinity) {
         return direct;
       }
       // Each word names one of the three; 서구 fits 서구 better than 강서구.
       const byWord = matchers.reduce(
         (sum, matcher) =>
-          sum + Math.min(best(matcher, name), best(matcher, above)),
+          sum + Math.min(bestMatch(matcher, name), bestMatch(matcher, above)),
         THROUGH_PATH,
       );
       return byWord < Infinity || whole(path) === null ? byWord : ACROSS_NAMES;

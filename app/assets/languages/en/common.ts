@@ -22,7 +22,6 @@ export const common = {
     QaDetail: 'Q&A',
     Saved: 'Saved',
   },
-  back: 'Back',
   retry: 'Retry',
   loading: 'Loading',
   search: 'Search',

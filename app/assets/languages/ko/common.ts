@@ -24,7 +24,6 @@ export const common: typeof english = {
     QaDetail: 'Q&A',
     Saved: '보관함',
   },
-  back: '뒤로',
   retry: '다시 시도',
   loading: '불러오는 중',
   search: '검색',
