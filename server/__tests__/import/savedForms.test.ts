@@ -84,6 +84,9 @@ test.each(
     'dong codes in thousands': withColumn('행정동코드', code =>
       Number(code).toLocaleString('en'),
     ),
+    'dong codes with no-break spaces': withColumn('행정동코드', code =>
+      Number(code).toLocaleString('fr'),
+    ),
     'line breaks in cells': withColumn('건물명', () => '가,\n"나"\n'),
     'line breaks in the last cell': withColumn('위도', () => '가\n나'),
   }),

@@ -7,10 +7,6 @@ const CODE = /^[A-Z0-9]+$/;
 /** The interior ministry's form of the code adds "00". */
 const DONG_CODE = /^(\d{8})(?:00)?$/;
 
-/** Undoes what a spreadsheet does to a number: 11,230,710 or 11230710.0. */
-const plainDigits = (code: string): string =>
-  code.replace(/\.00?$|[,. ](?=\d{3})/g, '');
-
 const isBlank = (bytes: string): boolean => !/[^ \t]/.test(bytes);
 
 /** A row of a file. Its names are decoded only if the counter asks for them. */
@@ -28,8 +24,7 @@ export class FileRow implements StoreRow {
     this.id = this.code(places.id);
     this.mainCode = this.code(places.mainCode);
     this.subCode = this.code(places.subCode);
-    this.dongCode =
-      DONG_CODE.exec(plainDigits(this.code(places.dongCode)))?.[1] ?? '';
+    this.dongCode = DONG_CODE.exec(this.digits('dongCode'))?.[1] ?? '';
   }
 
   get name(): string {
@@ -119,6 +114,16 @@ export class FileRow implements StoreRow {
     return (this.cells[place] ?? '').trim().toUpperCase();
   }
 
+  /** Undoes what a spreadsheet does to a number: 11,230,710 or 11230710.0. */
+  private digits(field: keyof StoreRow): string {
+    const bytes = this.cells[this.header.places[field]] ?? '';
+    return /^\d*$/.test(bytes)
+      ? bytes
+      : this.text(field)
+          .trim()
+          .replace(/\.00?$|[,. ](?=\d{3})/g, '');
+  }
+
   private text(field: keyof StoreRow): string {
     return this.header
       .decode(this.cells[this.header.places[field]] ?? '')
@@ -130,7 +135,6 @@ export class FileRow implements StoreRow {
     code: 'provinceCode' | 'districtCode',
     name: keyof StoreRow,
   ): string {
-    const given = plainDigits(this.code(this.header.places[code]));
-    return given === this[code] ? this.text(name) : '';
+    return this.digits(code) === this[code] ? this.text(name) : '';
   }
 }
