@@ -68,6 +68,20 @@ describe('tips', () => {
     expect(screen.getByText('Signing a lease, step 1')).toBeOnTheScreen();
   });
 
+  test('a thumbnail that failed out of sight is tried again on opening', async () => {
+    await open('Tips');
+    const {api} = await relaunch({api: createFakeApi(content())});
+    await pass(1000);
+    const pictures = () =>
+      screen.queryAllByTestId('tip-picture', {includeHiddenElements: true});
+    fireEvent(pictures()[0], 'error');
+    expect(pictures()).toHaveLength(1);
+    api.network.delayMs = 300;
+    await tap('Tips');
+    await pass(500);
+    expect(pictures()).toHaveLength(2);
+  });
+
   test('a pull drops what was unpublished, and then ends', async () => {
     const api = await open('Tips');
     api.data.tips = [];

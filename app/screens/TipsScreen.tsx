@@ -23,7 +23,7 @@ export function TipsScreen({navigation}: ScreenProps<'Tips'>): ReactElement {
             <TipPicture
               url={item.thumbnailUrl}
               size={thumbnailSize}
-              online={!tips.failure}
+              online={!tips.failure && !tips.loading}
             />
           }
           onPress={() => navigation.navigate('CardViewer', {tipId: item.id})}
