@@ -35,7 +35,17 @@ async function withShifts(count: number, height?: number) {
   });
   await openSegment(phone, 'Calculations');
   const row = (age: number) => phone.button(new RegExp(`^Shift ${age} `));
-  return {phone, row, shown: () => phone.text(/^Shift \d+$/).allTextContents()};
+  const shown = () => phone.text(/^Shift \d+$/).allTextContents();
+  const list = phone.page.getByTestId('card-list').filter({visible: true});
+  // Rows out of sight wait for an idle moment, so scroll as a reader would.
+  const scrollTo = (age: number) =>
+    expect
+      .poll(async () => {
+        await list.evaluate(node => node.scrollBy(0, 100));
+        return shown();
+      })
+      .toContain(`Shift ${age}`);
+  return {phone, row, shown, scrollTo};
 }
 
 test('acceptance 1: a fresh install has nothing saved in any segment', async () => {
@@ -100,11 +110,32 @@ test('a short swipe or a slanted scroll neither deletes nor opens a row', async 
 test.each([800, 844, 870])(
   'of 1,000 records only those near the view are drawn, %i points high',
   async height => {
-    const {phone, row, shown} = await withShifts(1000, height);
-    await row(9).waitFor();
+    const {phone, row, shown, scrollTo} = await withShifts(1000, height);
+    await row(3).waitFor();
     await phone.page.waitForTimeout(2000);
     expect((await shown()).length).toBeLessThan(25);
-    await row(9).scrollIntoViewIfNeeded();
-    await row(15).waitFor();
+    await scrollTo(25);
+    expect((await shown()).length).toBeLessThan(35);
   },
 );
+
+test('a list keeps its place under another tab and under an opened record', async () => {
+  const {phone, row, scrollTo} = await withShifts(1000);
+  await scrollTo(40);
+  await row(40).scrollIntoViewIfNeeded();
+  const place = async () => {
+    await phone.page.waitForTimeout(1000);
+    return (await row(40).boundingBox()).y;
+  };
+  const before = await place();
+
+  await phone.openTab('Tips');
+  await phone.page.waitForTimeout(1000);
+  await phone.openTab('Saved');
+  expect(await place()).toBe(before);
+
+  await row(40).tap();
+  await phone.page.waitForTimeout(1000);
+  await phone.back();
+  expect(await place()).toBe(before);
+});

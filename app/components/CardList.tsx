@@ -1,5 +1,5 @@
 import {memo, useState, type ReactElement, type ReactNode} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View, type CellRendererProps} from 'react-native';
 import {pageProps} from './Page';
 import {space} from './theme';
 
@@ -25,9 +25,21 @@ function PlainRow<Item>({
   item: Item;
   render: RenderRow<Item>;
 }): ReactElement {
-  return <View style={styles.row}>{render(item)}</View>;
+  return render(item);
 }
 const Row = memo(PlainRow) as typeof PlainRow;
+
+function Cell({onLayout, ...props}: CellRendererProps<unknown>): ReactElement {
+  return (
+    <View
+      {...props}
+      style={styles.row}
+      // A browser measures a hidden screen's rows as empty, and the list would
+      // lose its place.
+      onLayout={event => event.nativeEvent.layout.height && onLayout?.(event)}
+    />
+  );
+}
 
 /** A screen's long list of ListCards, drawn only near the part in view. */
 export function CardList<Item>({
@@ -54,6 +66,7 @@ export function CardList<Item>({
       data={items}
       keyExtractor={keyOf}
       renderItem={({item}) => <Row item={item} render={renderRow} />}
+      CellRendererComponent={Cell}
       initialNumToRender={7}
       maxToRenderPerBatch={3}
       windowSize={3}
