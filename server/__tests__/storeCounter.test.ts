@@ -41,6 +41,25 @@ test('a region takes its name from a row that has one', () => {
   expect(dong.regions[2].name).toBe('한빛1동');
 });
 
+test('ids that differ only in prefix, length or leading zeros are different stores', () => {
+  const ids = [
+    'MA010120220800000001',
+    'MA010120220810000001',
+    'MA0101202406A0000001',
+    'MA01012022080',
+    'MA010120220800000000',
+    '00000001',
+    '0000001',
+    '000001',
+    '1',
+  ];
+  const rows = [...ids, ...ids.map(id => ` ${id} `)].map(id => ({
+    ...store(1, 1, 1),
+    id,
+  }));
+  expect(count(rows).dongs[0].totalStores).toBe(ids.length);
+});
+
 test('counts add up, and neither order nor repeats change anything', () => {
   const places = fc.array(fc.tuple(fc.nat(2), fc.nat(8)), {
     maxLength: 60,

@@ -146,3 +146,13 @@ describe('a file that looks partial', () => {
     expect((await held()).totals[0]).toEqual(['2026-09-30', 10]);
   });
 });
+
+test('a file of hundreds of dongs is stored whole, each with its own count', async () => {
+  const {load, held} = await importer();
+  const totals = Array.from({length: 201}, (_, number) => 7 + (number % 3));
+  const dongs = totals.map((stores, number) => dongOf(number, stores));
+  expect(await load({'a_202603.csv': csvOf(...dongs)})).toEqual([
+    'a_202603.csv: 1,608 stores in 201 dongs, data month 2026-03',
+  ]);
+  expect((await held()).totals.map(([, stores]) => stores)).toEqual(totals);
+});

@@ -1,8 +1,8 @@
 import type {Region} from '@sba/core';
 import type {HeldSnapshot} from '../market/snapshotStore';
-import type {DongCount} from '../market/storeCounter';
 import type {FileCount} from './countFile';
 import {showMonth} from './dataMonth';
+import type {PackedDong} from './packedDong';
 import {showCount} from './summary';
 
 // Files carry no total, so a partial one can only be told by its shape.
@@ -26,17 +26,17 @@ export function checkSectors({dongs, rows}: FileCount): void {
 }
 
 export function checkNoShrinking(
-  dongs: DongCount[],
+  dongs: PackedDong[],
   month: string,
   held: Map<string, HeldSnapshot>,
 ): void {
   let before = 0;
   let after = 0;
   for (const dong of dongs) {
-    const stored = held.get(dong.regions[2].code);
+    const stored = held.get(dong.region.code);
     if (stored?.dataMonth === month && dong.totalStores < stored.totalStores) {
       throw partial(
-        `it would shrink ${showDong(dong.regions[2])} from ${showCount(stored.totalStores, 'store')} to ${dong.totalStores.toLocaleString('en')} within ${showMonth(month)}`,
+        `it would shrink ${showDong(dong.region)} from ${showCount(stored.totalStores, 'store')} to ${dong.totalStores.toLocaleString('en')} within ${showMonth(month)}`,
       );
     }
     if (stored && stored.dataMonth < month) {

@@ -2,7 +2,11 @@ import {setTimeout} from 'node:timers/promises';
 import {causeOf} from '../causeOf';
 import type {Context} from '../context';
 import {RETRY_MS} from '../database/sqlite';
-import {heldSnapshots, storeCounts} from '../market/snapshotStore';
+import {
+  heldSnapshots,
+  storeCounts,
+  type Edition,
+} from '../market/snapshotStore';
 import {lockMarket} from '../market/topics';
 import {countFile, type FileCount} from './countFile';
 import {checkNotFuture, monthInName, showMonth} from './dataMonth';
@@ -10,6 +14,8 @@ import {checkNoShrinking, checkSectors, showDong} from './guards';
 import {packDong, unpackDong, type PackedDong} from './packedDong';
 import {checkedSize, type StoreFile} from './storeFile';
 import type {Imported, Outcome} from './summary';
+
+const UNPACKED_AT_ONCE = 100;
 
 export interface ImportOptions {
   /** YYYYMM; without it, each file's name must tell. */
@@ -59,29 +65,30 @@ function store(
   counted: CountedFile,
   force: boolean,
 ): Promise<Imported> {
-  const {month, repeated, unplaced} = counted;
-  const dongs = counted.dongs.map(unpackDong);
+  const {dongs, month, repeated, unplaced} = counted;
+  const edition: Edition = {dataMonth: month, fetchedAt: now(), source: 'file'};
   return db.transaction().execute(async transaction => {
     await lockMarket(transaction);
     if (!force) {
-      const codes = counted.dongs.map(dong => dong.region.code);
+      const codes = dongs.map(dong => dong.region.code);
       checkNoShrinking(dongs, month, await heldSnapshots(transaction, codes));
     }
-    const stored = await storeCounts(transaction, dongs, {
-      dataMonth: month,
-      fetchedAt: now(),
-      source: 'file',
-    });
-    if (stored.length === 0) {
+    const storedTotals: number[] = [];
+    for (let from = 0; from < dongs.length; from += UNPACKED_AT_ONCE) {
+      const batch = dongs.slice(from, from + UNPACKED_AT_ONCE).map(unpackDong);
+      const stored = await storeCounts(transaction, batch, edition);
+      storedTotals.push(...stored.map(dong => dong.totalStores));
+    }
+    if (storedTotals.length === 0) {
       throw new Error(
         `is from ${showMonth(month)}, older than the data month already held for its dongs`,
       );
     }
     return {
       month,
-      stores: stored.reduce((total, dong) => total + dong.totalStores, 0),
-      dongs: stored.length,
-      newerDongs: dongs.length - stored.length,
+      stores: storedTotals.reduce((sum, total) => sum + total),
+      dongs: storedTotals.length,
+      newerDongs: dongs.length - storedTotals.length,
       repeated,
       unplaced,
     };

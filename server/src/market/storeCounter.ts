@@ -8,6 +8,8 @@ import {
   type Shop,
   type SubCategory,
 } from '@sba/core';
+import {keep} from './keep';
+import {StoreIds} from './storeIds';
 
 export const MAX_DONG_STORES = 100_000;
 
@@ -52,10 +54,6 @@ interface DongTally {
   total: number;
   types: Map<string, TypeTally>;
 }
-
-// A field is a view into the whole chunk that it was parsed from, and would
-// keep that chunk in memory. Joining it to something makes V8 copy it.
-const keep = (field: string): string => ` ${field.trim()}`.slice(1);
 
 function regionsOf(row: StoreRow): DongCount['regions'] {
   const province = keep(row.provinceCode);
@@ -109,7 +107,7 @@ function sectorsOf(types: SubCategory[]): Sector[] {
 
 /** Counts stores by dong and business type, each store id once. */
 export class StoreCounter {
-  private readonly ids = new Set<string>();
+  private readonly ids = new StoreIds();
   private readonly categories = new Map<string, Category>();
   private readonly tallies = new Map<string, DongTally>();
 
@@ -119,8 +117,7 @@ export class StoreCounter {
   }
 
   add(row: StoreRow): void {
-    const known = this.ids.size;
-    if (this.ids.add(keep(row.id)).size === known) {
+    if (!this.ids.add(row.id.trim())) {
       return;
     }
     const dong = this.dongOf(row);
@@ -131,10 +128,11 @@ export class StoreCounter {
       );
     }
     const type = this.typeOf(dong, row);
-    if (++type.count > RARE_MAX_STORES) {
-      type.shops = undefined;
-    }
-    type.shops?.push(shopOf(row));
+    // Unlike push, concat reserves no room for shops that will never be kept.
+    type.shops =
+      ++type.count > RARE_MAX_STORES
+        ? undefined
+        : type.shops?.concat(shopOf(row));
   }
 
   /** Every dong that has a store, in the order of their codes. */
