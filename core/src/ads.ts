@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {isPrintable} from './printable';
 
 /** Screens of the app that an ad may open, linked as `app://<name>`. */
 export const AD_SCREENS = [
@@ -46,6 +47,9 @@ export const MAX_STACK_LENGTH = 8000;
 /** Carries no error message, which could quote what the user typed. */
 export const crashReportSchema = installSchema.extend({
   kind: z.string().regex(/^[\w$.]{1,60}$/),
-  stack: z.string().max(MAX_STACK_LENGTH),
+  stack: z
+    .string()
+    .max(MAX_STACK_LENGTH)
+    .refine(isPrintable, 'must hold no control characters'),
 });
 export type CrashReport = z.infer<typeof crashReportSchema>;

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {dropOldCrashGroups, KEPT_CRASH_GROUPS} from '../src/ads/installs';
 import {dropPastShowings} from '../src/ads/showings';
 import {testServer} from './support/testServer';
 
@@ -126,4 +127,39 @@ test('an install registers once, and crashes group by kind and stack', async () 
   expect(
     await db.selectFrom('crashInstall').selectAll().execute(),
   ).toHaveLength(3);
+});
+
+test('a stack with a control character is refused', async () => {
+  const {server} = await testServer();
+  const answer = await post(server, '/crashes', {
+    deviceId: randomUUID(),
+    kind: 'Error',
+    stack: 'at a\0',
+  });
+  expect(answer.statusCode).toBe(400);
+  expect(answer.json().message).toBe('stack: must hold no control characters');
+});
+
+test('past the limit, the crash group seen longest ago goes with its installs', async () => {
+  const {server, db, context} = await adServer();
+  await post(server, '/crashes', {
+    deviceId: randomUUID(),
+    kind: 'Oldest',
+    stack: '',
+  });
+  const later = '2027-02-01T00:00:00.000Z';
+  const groups = Array.from({length: KEPT_CRASH_GROUPS}, (_, id) => ({
+    id: `${id}`,
+    kind: 'Later',
+    stack: '',
+    crashes: 1,
+    firstSeen: later,
+    lastSeen: later,
+  }));
+  await db.insertInto('crashGroup').values(groups).execute();
+  await dropOldCrashGroups(context);
+  expect(await db.selectFrom('crashGroup').select('kind').execute()).toEqual(
+    groups.map(({kind}) => ({kind})),
+  );
+  expect(await db.selectFrom('crashInstall').selectAll().execute()).toEqual([]);
 });

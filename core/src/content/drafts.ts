@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {adLinkSchema} from '../ads';
 import {ratesConfigSchema} from '../calculators';
+import {isPrintable} from '../printable';
 import {QA_CATEGORIES} from './records';
 
 // What an editor may save. The console's forms and the server check the same.
@@ -13,8 +14,6 @@ export const IMAGE_REFUSAL = {
 };
 const MAX_CARDS = 20;
 
-// PostgreSQL cannot store a NUL, and the other controls show as nothing.
-const CONTROL_CHARACTER = /[^\P{Cc}\t\n\r]/u;
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 const optionalText = (max: number): z.ZodString =>
@@ -24,7 +23,7 @@ const optionalText = (max: number): z.ZodString =>
     .trim()
     .max(max)
     .refine(
-      typed => !CONTROL_CHARACTER.test(typed),
+      isPrintable,
       '보이지 않는 제어 문자가 들어 있어요. 지우고 다시 입력해 주세요.',
     );
 

@@ -3,6 +3,7 @@ import type {CrashReport} from '@sba/core';
 import type {Context} from '../context';
 
 const GROUPING_FRAMES = 5;
+export const KEPT_CRASH_GROUPS = 2000;
 
 export async function registerInstall(
   {db, now}: Context,
@@ -41,4 +42,14 @@ export function recordCrash(
       .onConflict(conflict => conflict.doNothing())
       .execute();
   });
+}
+
+/** Anyone may report a crash, so the groups must not be able to fill the disk. */
+export async function dropOldCrashGroups({db}: Context): Promise<void> {
+  const latest = db
+    .selectFrom('crashGroup')
+    .select('id')
+    .orderBy('lastSeen', 'desc')
+    .limit(KEPT_CRASH_GROUPS);
+  await db.deleteFrom('crashGroup').where('id', 'not in', latest).execute();
 }

@@ -1,6 +1,10 @@
 import {adRequestSchema, crashReportSchema, installSchema} from '@sba/core';
 import type {FastifyPluginAsync} from 'fastify';
-import {recordCrash, registerInstall} from '../ads/installs';
+import {
+  dropOldCrashGroups,
+  recordCrash,
+  registerInstall,
+} from '../ads/installs';
 import {countResponse, dropPastShowings, showNextAd} from '../ads/showings';
 import type {RouteOptions} from '../http/routeOptions';
 
@@ -11,9 +15,11 @@ export const adRoutes: FastifyPluginAsync<RouteOptions> = async (
   {context},
 ) => {
   const sweep = (): Promise<void> =>
-    dropPastShowings(context).catch(error =>
-      context.log.warn({err: error}, 'Past ad counts were not dropped'),
-    );
+    dropPastShowings(context)
+      .then(() => dropOldCrashGroups(context))
+      .catch(error =>
+        context.log.warn({err: error}, 'Old counts were not dropped'),
+      );
   const sweeper = setInterval(sweep, SWEEP_MS).unref();
   server.addHook('onClose', async () => clearInterval(sweeper));
 
