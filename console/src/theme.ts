@@ -4,8 +4,8 @@ import {defaultTheme, type RaThemeOptions} from 'react-admin';
 export const theme: RaThemeOptions = {
   ...defaultTheme,
   palette: {
-    primary: {main: '#4A4CD6'},
-    secondary: {main: '#4A4CD6'},
+    primary: {main: '#4B4DD6'},
+    secondary: {main: '#4B4DD6'},
     background: {default: '#F3F4FB'},
   },
   components: {
