@@ -151,6 +151,18 @@ describe('on made-up stores', () => {
     await phone.button('District: 나루47군').waitFor();
   });
 
+  test('at 200% text on a small screen, a search shows its result without scrolling', async () => {
+    const phone = await product.newPhone({
+      width: 320,
+      height: 568,
+      textScale: 2,
+    });
+    await searchField(phone).fill('누리');
+    const {y, height} = await phone.button(/^누리동/).boundingBox();
+    const ad = await phone.text('Ad').boundingBox();
+    expect(y + height).toBeLessThanOrEqual(ad.y);
+  });
+
   test('a founder compares three dongs for a café, and reopens it offline', async () => {
     await foundersErrand(await product.newPhone(), [
       ['한빛1동', '86', '30.0'],

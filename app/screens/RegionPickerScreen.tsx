@@ -4,10 +4,25 @@ import {View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {IconAction} from '../components/IconAction';
 import {PlaceFinder} from '../components/PlaceFinder';
+import {useLargeText} from '../components/theme';
 import {useHeaderActions} from '../components/useHeaderActions';
 import type {Place} from '../models/Place';
 import type {ScreenProps} from '../models/Routes';
 import {useAppSelector} from '../redux/hooks';
+
+/** Short at large text, where it would push the search's results off the screen. */
+function Greeting(): ReactElement {
+  const {t} = useTranslation('market');
+  const isShort = useLargeText();
+  return (
+    <View>
+      <AppText variant={isShort ? 'strong' : 'title'} role="heading">
+        {t('picker.title')}
+      </AppText>
+      {!isShort && <AppText color="muted">{t('picker.guide')}</AppText>}
+    </View>
+  );
+}
 
 export function RegionPickerScreen({
   navigation,
@@ -35,14 +50,7 @@ export function RegionPickerScreen({
   );
   return (
     <PlaceFinder
-      intro={
-        <View>
-          <AppText variant="title" role="heading">
-            {t('picker.title')}
-          </AppText>
-          <AppText color="muted">{t('picker.guide')}</AppText>
-        </View>
-      }
+      intro={<Greeting />}
       submitLabel={t('picker.analyze')}
       shortlists={[{title: t('picker.recent'), places: recent}]}
       onPick={open}
