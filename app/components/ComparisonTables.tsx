@@ -1,5 +1,5 @@
 import {monthsDiffer, type Category} from '@sba/core';
-import {memo, type ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {dongNameOf} from '../models/Place';
@@ -9,6 +9,8 @@ import {Callout} from './Callout';
 import {Section} from './Section';
 import {SideBySide} from './SideBySide';
 import {TradeButton} from './TradeSection';
+
+const TABLES_ON_TOP = 2;
 
 interface Props {
   reports: Report[];
@@ -24,13 +26,16 @@ function Tables({reports, trade}: Props): ReactElement {
     new Set(shortNames).size < shortNames.length
       ? reports.map(({place}) => place.label)
       : shortNames;
+  const tables = comparisonTables(t, reports, trade);
+  // The long tables further down are drawn just after those on top.
+  const shown = useDeferredValue(tables.length, TABLES_ON_TOP);
   return (
     <>
       {monthsDiffer(snapshots) && (
         <Callout tone="warning" text={t('compare.monthsDiffer')} />
       )}
       {!trade && <TradeButton trade={null} />}
-      {comparisonTables(t, reports, trade).map(table => (
+      {tables.slice(0, shown).map(table => (
         <SideBySide key={table.title} table={table} names={names} />
       ))}
       {trade && <TradeButton trade={trade} />}
