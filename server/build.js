@@ -1,9 +1,9 @@
 import {build} from 'esbuild';
 
-// One file, so that the installed package needs only the SQLite addon.
+// Bundled, so that the installed package needs only the SQLite addon.
 await build({
-  entryPoints: ['src/cli.ts'],
-  outfile: 'dist/sba.js',
+  entryPoints: {sba: 'src/cli.ts', importWorker: 'src/importWorker.ts'},
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

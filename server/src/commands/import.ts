@@ -1,22 +1,20 @@
 import {resolve} from 'node:path';
 import {Command} from 'commander';
-import {openContext} from '../context';
 import {parseMonth} from '../import/dataMonth';
-import {importFiles, type ImportOptions} from '../import/importFiles';
-import {findStoreFiles, type StoreFile} from '../import/storeFile';
+import type {ImportOptions} from '../import/importFiles';
+import {importInThread, type Progress} from '../import/importThread';
 import {describeOutcome, describeTotal, showCount} from '../import/summary';
-import {readSettings} from '../settings';
 
 /** Redraws one line on a terminal; in a log, writes one for each quarter. */
-function progressPrinter(): (file: StoreFile, percent: number) => void {
+function progressPrinter(): (progress: Progress) => void {
   const {stdout} = process;
   const step = stdout.isTTY ? 1 : 25;
-  const shown = new Map<StoreFile, number>();
-  return (file, percent) => {
-    if (percent === 100 || percent >= (shown.get(file) ?? 0) + step) {
-      shown.set(file, percent);
+  const shown = new Map<string, number>();
+  return ({name, percent}) => {
+    if (percent === 100 || percent >= (shown.get(name) ?? 0) + step) {
+      shown.set(name, percent);
       const end = stdout.isTTY && percent < 100 ? '\r' : '\n';
-      stdout.write(`Reading ${file.name} ${percent}%${end}`);
+      stdout.write(`Reading ${name} ${percent}%${end}`);
     }
   };
 }
@@ -36,15 +34,11 @@ export const importCommand = new Command('import')
   )
   .option('--force', 'load a file even if it looks partial')
   .action(async (args: string[], options: ImportOptions) => {
-    const files = findStoreFiles(
-      args.map(path => resolve(typedIn(process.env), path)),
+    const paths = args.map(path => resolve(typedIn(process.env), path));
+    const outcomes = await importInThread(
+      {...options, paths},
+      progressPrinter(),
     );
-    const context = await openContext(readSettings(process.env));
-    const outcomes = await importFiles(context, files, {
-      ...options,
-      onProgress: progressPrinter(),
-    });
-    await context.db.destroy();
 
     const [firstRefused] = outcomes.filter(outcome => 'refusal' in outcome);
     for (const outcome of outcomes) {
