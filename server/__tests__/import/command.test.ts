@@ -24,6 +24,18 @@ Imported 1 of 1 file: 10 stores in 1 dong
   );
 });
 
+test('two files of one name each show their progress', async () => {
+  const paths = [1, 2].map(number =>
+    writeStoreFile(tempFolder(), [madeDong(number, 2000)]),
+  );
+  const {stdout} = await runCli(
+    ['import', ...paths, '--force'],
+    await databaseForTest(),
+  );
+  const percents = stdout.match(/\d+%/g).join(' ');
+  expect(percents).toMatch(/^((\d\d% ){2,3}100% ?){2}$/);
+});
+
 test('of a folder, the good files go in and the command still fails', async () => {
   const folder = tempFolder();
   writeStoreFile(folder, DONG, 'a_202603.csv');

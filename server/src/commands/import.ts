@@ -5,18 +5,13 @@ import type {ImportOptions} from '../import/importFiles';
 import {importInThread, type Progress} from '../import/importThread';
 import {describeOutcome, describeTotal, showCount} from '../import/summary';
 
-/** Redraws one line on a terminal; in a log, writes one for each quarter. */
-function progressPrinter(): (progress: Progress) => void {
-  const {stdout} = process;
-  const step = stdout.isTTY ? 1 : 25;
-  const shown = new Map<string, number>();
-  return ({name, percent}) => {
-    if (percent === 100 || percent >= (shown.get(name) ?? 0) + step) {
-      shown.set(name, percent);
-      const end = stdout.isTTY && percent < 100 ? '\r' : '\n';
-      stdout.write(`Reading ${name} ${percent}%${end}`);
-    }
-  };
+// A terminal redraws one line; a log gets one for each quarter.
+const {isTTY} = process.stdout;
+const progressStep = isTTY ? 1 : 25;
+
+function printProgress({name, percent}: Progress): void {
+  const end = isTTY && percent < 100 ? '\r' : '\n';
+  process.stdout.write(`Reading ${name} ${percent}%${end}`);
 }
 
 /** `npm run import` starts in the project's root, not where it was typed. */
@@ -36,8 +31,8 @@ export const importCommand = new Command('import')
   .action(async (args: string[], options: ImportOptions) => {
     const paths = args.map(path => resolve(typedIn(process.env), path));
     const outcomes = await importInThread(
-      {...options, paths},
-      progressPrinter(),
+      {...options, paths, progressStep},
+      printProgress,
     );
 
     const [firstRefused] = outcomes.filter(outcome => 'refusal' in outcome);

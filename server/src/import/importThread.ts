@@ -14,6 +14,8 @@ const HEAP_LIMITS = {
 export interface ImportJob extends Omit<ImportOptions, 'onProgress'> {
   /** Files, or folders of them. */
   paths: string[];
+  /** The percent of a file between two reports of progress. */
+  progressStep: number;
 }
 
 export interface Progress {
